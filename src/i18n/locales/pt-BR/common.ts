@@ -1,0 +1,47 @@
+import type {Translations} from '../en';
+
+export const common: Translations['common'] = {
+  appName: 'Tubito',
+  actions: {
+    back: 'Voltar',
+    cancel: 'Cancelar',
+    clearSearch: 'Limpar busca',
+    close: 'Fechar',
+    confirm: 'Confirmar',
+    continue: 'Continuar',
+    decrease: 'Diminuir {{label}}',
+    delete: 'Excluir',
+    discard: 'Descartar',
+    dismiss: 'Dispensar aviso',
+    edit: 'Editar',
+    increase: 'Aumentar {{label}}',
+    notNow: 'Agora não',
+    ok: 'OK',
+    retry: 'Tentar de novo',
+    save: 'Salvar',
+    undo: 'Desfazer',
+  },
+  loading: 'Carregando',
+  optionalLabel: '{{label}} (opcional)',
+  discardChanges: {
+    title: 'Descartar as alterações?',
+    message: 'O que você preencheu aqui ainda não foi salvo.',
+    keepEditing: 'Continuar aqui',
+  },
+  errors: {
+    crashTitle: 'Algo deu errado',
+    crashMessage: 'Tudo o que você salvou continua neste aparelho.',
+    loadTitle: 'Não foi possível abrir esta tela',
+    saveTitle: 'Não foi possível salvar',
+    diskFull: 'O aparelho está sem espaço. Libere espaço e tente de novo.',
+    unexpected: 'Ocorreu um erro inesperado e nada foi alterado. Tente de novo.',
+  },
+  validation: {
+    required: 'Preencha este campo.',
+    invalid: 'Este valor não é válido.',
+    tooLong: 'Use no máximo {{max}} caracteres.',
+    notInteger: 'Digite um número inteiro.',
+    notQuantity: 'Digite um número com até 2 casas decimais, como 0,5.',
+    outOfRange: 'Digite um número de {{min}} a {{max}}.',
+  },
+};
