@@ -1,0 +1,26 @@
+export const WORK_DAY_STATEMENTS = [
+  `create table workDays (
+    id text not null primary key,
+    date text not null check (date is date(date)),
+    activity text not null check (activity in ('LI', 'LI_T', 'PE', 'T', 'DF', 'PVE', 'LIRAA')),
+    cycle integer not null check (cycle >= 1),
+    cycleYear integer not null,
+    neighbourhood text not null,
+    agentName text not null,
+    agentCode text,
+    municipality text not null,
+    localityCode text,
+    localityCategory text,
+    zone text,
+    localityType text check (localityType in ('SEAT', 'OTHER')),
+    isLocalityCompleted integer check (isLocalityCompleted in (0, 1)),
+    stratum text,
+    completedBlocksJson text not null,
+    updatedAt integer not null,
+    deletedAt integer,
+    neighbourhoodKey text not null,
+    agentKey text not null
+  ) strict, without rowid`,
+  'create index workDaysByDate on workDays (date, agentKey)',
+  'create index workDaysByCycle on workDays (cycleYear, cycle, activity)',
+];

@@ -1,0 +1,7 @@
+import type {Timestamp} from '../../domain/dates';
+
+export interface Clock {
+  getTimestamp(): Timestamp;
+}
+
+export const systemClock: Clock = {getTimestamp: () => Date.now()};
