@@ -1,0 +1,1 @@
+export type DashboardRoutes = {Dashboard: undefined};

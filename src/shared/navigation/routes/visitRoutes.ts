@@ -1,0 +1,5 @@
+export type VisitRoutes = {
+  /** Edits a saved visit, or starts a new one. */
+  VisitForm: {visitId: string} | {propertyId: string; workDayId: string};
+  LabResults: undefined;
+};
