@@ -1,0 +1,1 @@
+export {DatabaseErrorScreen} from './screens/DatabaseErrorScreen';

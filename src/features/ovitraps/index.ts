@@ -1,0 +1,3 @@
+import type {ScreenRegistry} from '../../shared/navigation/routes';
+
+export const ovitrapScreens: ScreenRegistry = {};
