@@ -22,5 +22,6 @@ export const WORK_DAY_STATEMENTS = [
     agentKey text not null
   ) strict, without rowid`,
   'create index workDaysByDate on workDays (date, agentKey)',
+  'create index workDaysByAgent on workDays (agentKey, date)',
   'create index workDaysByCycle on workDays (cycleYear, cycle, activity)',
 ];
