@@ -1,0 +1,67 @@
+import {deriveId} from '../../shared/utils/ids';
+import {normalizeText} from '../../shared/utils/text';
+import {getAddressKey, isUnnumbered} from '../addresses';
+import type {Address, MergeableRecord, Visit} from '../records';
+import {getWorkDayKey, type WorkDayIdentity} from '../work-days/workDayKey';
+
+// The keys below are part of the file formats: phones that import one row must derive one id.
+
+const UUID_VERSION_INDEX = 14;
+
+/** A row starts at `updatedAt` 0, and each import that fills one of its values adds 1. */
+const MAX_UNEDITED_UPDATED_AT = 1_000;
+
+/**
+ * Returns a function that derives the property id of each row of one file, called in file order.
+ * Repeated `s/n` addresses are numbered within `workDayId`, or within the file when it is omitted.
+ */
+export function createPropertyIdDeriver(): (address: Address, workDayId?: string) => string {
+  const occurrenceCounts = new Map<string, number>();
+  const idsByKey = new Map<string, string>();
+
+  function takeOccurrenceIndex(scopedKey: string): number {
+    const occurrenceIndex = occurrenceCounts.get(scopedKey) ?? 0;
+    occurrenceCounts.set(scopedKey, occurrenceIndex + 1);
+    return occurrenceIndex;
+  }
+
+  return (address, workDayId = '') => {
+    const addressKey = getAddressKey(address);
+    const occurrenceIndex = isUnnumbered(address.number)
+      ? takeOccurrenceIndex(workDayId + addressKey)
+      : 0;
+    const key = `property:${addressKey}:${occurrenceIndex}`;
+    const id = idsByKey.get(key) ?? deriveId(key);
+    idsByKey.set(key, id);
+    return id;
+  };
+}
+
+export function deriveWorkDayId(workDay: WorkDayIdentity): string {
+  return deriveId(`workDay:${getWorkDayKey(workDay)}`);
+}
+
+/** `workDayId` and `propertyId` are the derived ids of the row's work day and property. */
+export function deriveVisitId(
+  visit: Pick<Visit, 'workDayId' | 'propertyId' | 'entryTime'>,
+): string {
+  return deriveId(`visit:${visit.workDayId}:${visit.propertyId}:${visit.entryTime}`);
+}
+
+export function deriveSampleId(visitId: string, tubeNumber: number): string {
+  return deriveId(`sample:${visitId}:${tubeNumber}`);
+}
+
+export function deriveOvitrapId(code: string): string {
+  return deriveId(`ovitrap:${normalizeText(code)}`);
+}
+
+/** Whether `id` is a UUID v5, which means that it comes from a natural key. */
+export function isDerivedId(id: string): boolean {
+  return id[UUID_VERSION_INDEX] === '5';
+}
+
+/** Whether `record` came from a row without ids and has not been edited on any phone since. */
+export function isUneditedRow(record: MergeableRecord): boolean {
+  return record.updatedAt <= MAX_UNEDITED_UPDATED_AT && isDerivedId(record.id);
+}
