@@ -1,4 +1,4 @@
-import type {RawBuilder} from 'kysely';
+import type {RawBuilder, SelectQueryBuilder} from 'kysely';
 import type {LocalDate} from '../../domain/dates';
 import {
   EMPTY_INDICATOR_COUNTS,
@@ -7,65 +7,60 @@ import {
 import {SURVEY_ACTIVITIES} from '../../domain/indicators/riskLevel';
 import type {VisitFilter} from '../../domain/indicators/VisitFilter';
 import {sql} from '../kysely';
-import type {Database} from '../tables';
+import type {Database, Tables} from '../tables';
 import {selectFilteredVisits, type VisitQuery} from './selectFilteredVisits';
 
-type GroupedVisitQuery = VisitQuery<{groupKey: string}>;
-type CountRow = Partial<IndicatorCounts> & {groupKey: string};
+type KeyedVisitQuery = VisitQuery<{groupKey: string}>;
+type CountQuery = SelectQueryBuilder<Tables, never, Partial<IndicatorCounts> & {groupKey: string}>;
+
+export const TOTAL_KEY = 'total';
 
 const IS_SURVEY = sql`activity in (${sql.join(SURVEY_ACTIVITIES.map(sql.lit))})`;
 const IS_INSPECTED = sql`pendingStatus = 'NONE'`;
-const IS_RECOVERABLE = sql`activity <> 'LIRAA'`;
-const PROPERTY_CYCLE_KEY = sql`propertyId || cycleYear || '/' || cycle`;
+
+function countVisits(visits: KeyedVisitQuery): CountQuery {
+  return visits.select([
+    sql<number>`count(*)`.as('visitCount'),
+    sql<number>`sum(pendingStatus = 'CLOSED')`.as('closedVisitCount'),
+    sql<number>`sum(pendingStatus = 'REFUSED')`.as('refusedVisitCount'),
+    sql<number>`sum(${IS_SURVEY})`.as('surveyVisitCount'),
+    sql<LocalDate>`min(date)`.as('firstVisitDate'),
+    sql<LocalDate>`max(date)`.as('lastVisitDate'),
+  ]);
+}
 
 /** The inner query has one row per property and cycle, so the outer sums count each once. */
-function countVisits(database: Database, visits: GroupedVisitQuery): Promise<CountRow[]> {
+function countProperties(database: Database, visits: KeyedVisitQuery): CountQuery {
   const propertyCycles = visits
     .select([
-      sql`count(*)`.as('visitCount'),
-      sql`sum(pendingStatus = 'CLOSED')`.as('closedVisitCount'),
-      sql`sum(pendingStatus = 'REFUSED')`.as('refusedVisitCount'),
-      sql`sum(${IS_SURVEY})`.as('surveyVisitCount'),
-      sql`min(date)`.as('firstVisitDate'),
-      sql`max(date)`.as('lastVisitDate'),
       sql`max(${IS_INSPECTED})`.as('isInspected'),
       sql`max(${IS_INSPECTED} and ${IS_SURVEY})`.as('isSurveyInspected'),
       // Null when the property has only LIRAa visits.
-      sql`min(not ${IS_INSPECTED}) filter (where ${IS_RECOVERABLE})`.as('isPending'),
+      sql`min(not ${IS_INSPECTED}) filter (where activity <> 'LIRAA')`.as('isPending'),
     ])
     .groupBy(['propertyId', 'cycleYear', 'cycle', 'groupKey']);
   return database
     .selectFrom(propertyCycles.as('propertyCycles'))
     .select([
       'groupKey',
-      sql<number>`sum(visitCount)`.as('visitCount'),
-      sql<number>`sum(closedVisitCount)`.as('closedVisitCount'),
-      sql<number>`sum(refusedVisitCount)`.as('refusedVisitCount'),
-      sql<number>`sum(surveyVisitCount)`.as('surveyVisitCount'),
-      sql<LocalDate>`min(firstVisitDate)`.as('firstVisitDate'),
-      sql<LocalDate>`max(lastVisitDate)`.as('lastVisitDate'),
       sql<number>`sum(isInspected)`.as('inspectedPropertyCount'),
       sql<number>`sum(isSurveyInspected)`.as('surveyInspectedPropertyCount'),
       sql<number>`count(isPending)`.as('visitedPropertyCount'),
       sql<number>`sum(isPending is 1)`.as('pendingPropertyCount'),
-    ])
-    .groupBy('groupKey')
-    .execute();
+    ]);
 }
 
-function countDeposits(visits: GroupedVisitQuery): Promise<CountRow[]> {
+function countDeposits(visits: KeyedVisitQuery): CountQuery {
   return visits
     .innerJoin('depositCounts', 'depositCounts.visitId', 'visits.id')
     .select([
       sql<number>`sum(inspectedCount)`.as('inspectedDepositCount'),
       sql<number>`sum(eliminatedCount)`.as('eliminatedDepositCount'),
-    ])
-    .groupBy('groupKey')
-    .execute();
+    ]);
 }
 
-function countSamples(visits: GroupedVisitQuery): Promise<CountRow[]> {
-  const propertyCount = sql`count(distinct ${PROPERTY_CYCLE_KEY})`;
+function countSamples(visits: KeyedVisitQuery): CountQuery {
+  const propertyCount = sql`count(distinct json_array(propertyId, cycleYear, cycle))`;
   return visits
     .innerJoin('samples', 'samples.visitId', 'visits.id')
     .select([
@@ -76,39 +71,48 @@ function countSamples(visits: GroupedVisitQuery): Promise<CountRow[]> {
       sql<number>`${propertyCount} filter (where isPositive and ${IS_SURVEY})`.as(
         'surveyPositivePropertyCount',
       ),
-    ])
-    .groupBy('groupKey')
-    .execute();
+    ]);
 }
 
-function countTreatments(visits: GroupedVisitQuery): Promise<CountRow[]> {
+function countTreatments(visits: KeyedVisitQuery): CountQuery {
   return visits
     .innerJoin('treatments', 'treatments.visitId', 'visits.id')
     .select([
       sql<number>`sum(treatedDepositCount)`.as('treatedDepositCount'),
       sql<number>`round(sum(larvicideGrams), 2)`.as('larvicideGrams'),
       sql<number>`round(sum(adulticideLoads), 2)`.as('adulticideLoads'),
-    ])
-    .groupBy('groupKey')
-    .execute();
+    ]);
 }
 
-/** Aggregates the visits that match `filter` for each value of `groupKey` that has a visit. */
+/**
+ * Aggregates the visits that match `filter` for each value of `keyExpression` that has a visit.
+ * Without `keyExpression`, all of them are under TOTAL_KEY.
+ */
 export async function loadGroupedCounts(
   database: Database,
   filter: VisitFilter,
-  groupKey: RawBuilder<string>,
+  keyExpression?: RawBuilder<string>,
 ): Promise<Map<string, IndicatorCounts>> {
-  const visits = selectFilteredVisits(database, filter).select(groupKey.as('groupKey'));
-  const rowSets = await Promise.all([
-    countVisits(database, visits),
+  const keyColumn = (keyExpression ?? sql.lit<string>(TOTAL_KEY)).as('groupKey');
+  const visits = selectFilteredVisits(database, filter).select(keyColumn);
+  const queries = [
+    countVisits(visits),
+    countProperties(database, visits),
     countDeposits(visits),
     countSamples(visits),
     countTreatments(visits),
-  ]);
+  ];
   const countsByKey = new Map<string, IndicatorCounts>();
-  for (const {groupKey: key, ...counts} of rowSets.flat()) {
-    countsByKey.set(key, {...(countsByKey.get(key) ?? EMPTY_INDICATOR_COUNTS), ...counts});
+  for (const query of queries) {
+    // SQLite would sort every row even to group by a constant.
+    const groupedQuery = keyExpression ? query.groupBy('groupKey') : query;
+    const rows = await groupedQuery.having(sql`count(*)`, '>', 0).execute();
+    for (const {groupKey, ...counts} of rows) {
+      countsByKey.set(groupKey, {
+        ...(countsByKey.get(groupKey) ?? EMPTY_INDICATOR_COUNTS),
+        ...counts,
+      });
+    }
   }
   return countsByKey;
 }

@@ -5,11 +5,15 @@ import type {Database, Tables} from '../tables';
 
 export type VisitQuery<Row = object> = SelectQueryBuilder<Tables, 'workDays' | 'visits', Row>;
 
-/** Starts a query on the live visits that match `filter`, each joined to its work day. */
+/**
+ * Starts a query on the live visits that match `filter`, each joined to its work day.
+ * SQLite keeps the table order of a cross join, so it tests each work day once, not once per visit.
+ */
 export function selectFilteredVisits(database: Database, filter: VisitFilter): VisitQuery {
   let query = database
     .selectFrom('workDays')
-    .innerJoin('visits', 'visits.workDayId', 'workDays.id')
+    .crossJoin('visits')
+    .whereRef('visits.workDayId', '=', 'workDays.id')
     .where('visits.deletedAt', 'is', null);
   if (filter.startDate) {
     query = query.where('workDays.date', '>=', filter.startDate);
