@@ -15,7 +15,10 @@ export const LOCALITY_FIELD_NAMES = [
   'localityType',
 ] as const;
 
+export const DEPENDENT_FIELD_NAMES = ['cycleYear', ...LOCALITY_FIELD_NAMES] as const;
+
 type LocalityValues = Pick<WorkDayFormValues, (typeof LOCALITY_FIELD_NAMES)[number]>;
+type SourceValues = Pick<WorkDayFormValues, 'date' | 'cycle' | 'neighbourhood'>;
 
 export interface WorkDayHistory {
   /** The agent's latest work day up to today. */
@@ -34,22 +37,28 @@ function getLocalityValues(workDay: WorkDay | undefined): LocalityValues {
   };
 }
 
-export function prefillLocality(history: WorkDayHistory, neighbourhood: string): LocalityValues {
-  return getLocalityValues(history.latestWorkDaysByNeighbourhood.get(normalizeText(neighbourhood)));
-}
-
 /**
  * Returns the year of `date`, unless the agent already worked `cycle` in that year under another
  * cycle year, as when cycle 6 ends in January.
  */
-export function prefillCycleYear(
-  {previousWorkDay}: WorkDayHistory,
-  {date, cycle}: Pick<WorkDayFormValues, 'date' | 'cycle'>,
-): string {
+export function getDefaultCycleYear(
+  previousWorkDay: WorkDay | null,
+  date: LocalDate,
+  cycle: number,
+): number {
   const year = date.slice(0, 4);
-  const isSameCycle =
-    previousWorkDay?.cycle === Number(cycle) && previousWorkDay.date.startsWith(year);
-  return isSameCycle ? String(previousWorkDay.cycleYear) : year;
+  const isSameCycle = previousWorkDay?.cycle === cycle && previousWorkDay.date.startsWith(year);
+  return isSameCycle ? previousWorkDay.cycleYear : Number(year);
+}
+
+export function prefillDependentFields(
+  {previousWorkDay, latestWorkDaysByNeighbourhood}: WorkDayHistory,
+  {date, cycle, neighbourhood}: SourceValues,
+): LocalityValues & {cycleYear: string} {
+  return {
+    ...getLocalityValues(latestWorkDaysByNeighbourhood.get(normalizeText(neighbourhood))),
+    cycleYear: String(getDefaultCycleYear(previousWorkDay, date, Number(cycle))),
+  };
 }
 
 export function prefillWorkDay(
@@ -58,14 +67,11 @@ export function prefillWorkDay(
   defaultCycle: number,
   neighbourhood = history.previousWorkDay?.neighbourhood ?? '',
 ): WorkDayFormValues {
-  const cycle = String(defaultCycle);
+  const sourceValues = {date: today, cycle: String(defaultCycle), neighbourhood};
   return {
-    ...prefillLocality(history, neighbourhood),
-    date: today,
+    ...sourceValues,
+    ...prefillDependentFields(history, sourceValues),
     activity: history.previousWorkDay?.activity ?? DEFAULT_ACTIVITY,
-    cycle,
-    cycleYear: prefillCycleYear(history, {date: today, cycle}),
-    neighbourhood,
     isLocalityCompleted: null,
   };
 }

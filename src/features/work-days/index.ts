@@ -1,3 +1,4 @@
 import type {ScreenRegistry} from '../../shared/navigation/routes';
+import {WorkDayFormScreen} from './screens/WorkDayFormScreen';
 
-export const workDayScreens: ScreenRegistry = {};
+export const workDayScreens: ScreenRegistry = {WorkDayForm: WorkDayFormScreen};
