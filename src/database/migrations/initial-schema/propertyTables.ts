@@ -25,7 +25,8 @@ export const PROPERTY_STATEMENTS = [
     check ((latitude is null) = (longitude is null))
   ) strict`,
   `create index propertiesInListOrder
-    on properties (neighbourhoodKey, blockKey, orderInBlockKey, id, isActive, searchText)
+    on properties (neighbourhoodKey, blockKey, orderInBlockKey, id, isActive, type, searchText)
     where deletedAt is null`,
   'create index propertiesByAddress on properties (addressKey)',
+  'create index propertiesByUpdateTime on properties (updatedAt, id)',
 ];
