@@ -24,5 +24,6 @@ export const OVITRAP_STATEMENTS = [
   ) strict`,
   `create index ovitrapReadingsByOvitrap
     on ovitrapReadings (ovitrapId, deletedAt, collectedOn, eggCount, status)`,
-  'create index ovitrapReadingsByDate on ovitrapReadings (collectedOn) where deletedAt is null',
+  `create index ovitrapReadingsByDate
+    on ovitrapReadings (collectedOn, eggCount) where deletedAt is null`,
 ];

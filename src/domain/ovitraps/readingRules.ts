@@ -1,0 +1,18 @@
+import type {ReadingStatus} from '../codes';
+import type {OvitrapReading} from '../records';
+
+/** A lost trap or a closed house yields no paddle. A dry or removed trap's may still be counted. */
+export function canHaveEggCount(status: ReadingStatus): boolean {
+  return status !== 'LOST' && status !== 'CLOSED';
+}
+
+/** Returns the count to store, so that a 0 entered for a lost trap enters no divisor. */
+export function resolveEggCount(status: ReadingStatus, eggCount: number | null): number | null {
+  return canHaveEggCount(status) ? eggCount : null;
+}
+
+export function isInstalledAfterCollection(
+  reading: Pick<OvitrapReading, 'installedOn' | 'collectedOn'>,
+): boolean {
+  return reading.installedOn !== null && reading.installedOn > reading.collectedOn;
+}
