@@ -3,7 +3,7 @@ import type {Sample, Visit} from '../records';
 
 export type VisitResult = 'CLOSED' | 'REFUSED' | 'POSITIVE' | 'AWAITING_LAB' | 'INSPECTED';
 
-type TubeRange = Pick<Sample, 'tubeStart' | 'tubeEnd'>;
+export type TubeRange = Pick<Sample, 'tubeStart' | 'tubeEnd'>;
 
 export function isVisitPending(visit: Pick<Visit, 'pendingStatus'>): boolean {
   return visit.pendingStatus !== 'NONE';

@@ -32,6 +32,10 @@ export const VISIT_STATEMENTS = [
     adulticideProduct text,
     adulticideLoads real not null check (adulticideLoads >= 0)
   ) strict, without rowid`,
+  `create index treatmentsByLarvicide on treatments (larvicideProduct)
+    where larvicideProduct is not null`,
+  `create index treatmentsByAdulticide on treatments (adulticideProduct)
+    where adulticideProduct is not null`,
   `create table samples (
     id text not null primary key,
     visitId text not null references visits (id),
