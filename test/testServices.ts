@@ -36,8 +36,15 @@ async function readOutputFile(
 
 function createFakeClock() {
   let timestamp = TEST_NOW;
+  let monotonicMs = 0;
   return {
     getTimestamp: () => timestamp,
+    getMonotonicMs: () => monotonicMs,
+    elapseTime(durationMs: number) {
+      timestamp += durationMs;
+      monotonicMs += durationMs;
+    },
+    /** Changes the phone's clock, with no time elapsing. */
     advanceTime(durationMs: number) {
       timestamp += durationMs;
     },

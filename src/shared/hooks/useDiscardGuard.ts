@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useFeedback} from './useFeedback';
 
 /** Asks before a screen with unsaved input closes. Call `disableGuard` after a successful save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): {disableGuard(): void} {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+): {disableGuard(): void} {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {requestConfirmation} = useFeedback();
@@ -22,7 +25,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): {disableGuard(): void
   }
 
   usePreventRemove(hasUnsavedInput, async ({data}) => {
-    if (isDisabledRef.current || (await confirmDiscard())) {
+    if (isDisabledRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
