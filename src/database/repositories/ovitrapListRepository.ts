@@ -84,14 +84,20 @@ function listUnreadOvitraps(
     .execute();
 }
 
-/** Counts the active ovitraps that have no reading in the epidemiological week of `today`. */
-export async function countUnreadOvitraps(database: Database, today: LocalDate): Promise<number> {
-  const {ovitrapCount} = await database
+/** Counts the active ovitraps, and those with no reading in the epidemiological week of `today`. */
+export function countUnreadOvitraps(
+  database: Database,
+  today: LocalDate,
+): Promise<{activeCount: number; unreadCount: number}> {
+  return database
     .selectFrom('ovitraps')
-    .select(({fn}) => fn.countAll<number>().as('ovitrapCount'))
-    .where(matchUnreadOvitraps(today))
+    .select(({fn}) => [
+      fn.countAll<number>().as('activeCount'),
+      fn.countAll<number>().filterWhere(matchUnreadOvitraps(today)).as('unreadCount'),
+    ])
+    .where('deletedAt', 'is', null)
+    .where('isActive', '=', 1)
     .executeTakeFirstOrThrow();
-  return ovitrapCount;
 }
 
 /** Lists every live ovitrap in natural order of code. */

@@ -1,13 +1,17 @@
-import type {Coordinates} from '../../domain/records';
+import type {MapCamera, MapSize, PixelOffset} from '../../domain/ovitraps/map/mapCamera';
+import type {MapLayers} from '../../domain/ovitraps/map/mapLayers';
 
-export interface MapPoint extends Coordinates {
-  id: string;
-  label: string;
-  color: string;
+/** The props that the street map and the plain grid share. */
+export interface MapCanvasProps {
+  camera: MapCamera;
+  size: MapSize;
+  /** Computed for `camera` and `size`. */
+  layers: MapLayers;
+  /** Called when a movement ends, not on each frame. */
+  onCameraChange(camera: MapCamera): void;
+  onPress(offset: PixelOffset): void;
 }
 
-export interface MapViewProps {
-  points: readonly MapPoint[];
-  onPointPress(pointId: string): void;
+export interface MapViewProps extends MapCanvasProps {
   onTilesLoaded(): void;
 }

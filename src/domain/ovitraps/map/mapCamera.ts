@@ -25,6 +25,7 @@ const MIN_FITTED_METRES_PER_PIXEL = 1.5;
 /** A degree of longitude has no length at the poles. */
 const MAX_LATITUDE = 85;
 const FIT_MARGIN = 36;
+const MAX_SCALE_BAR_LENGTH = 140;
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
@@ -92,9 +93,9 @@ export function fitCamera(points: readonly Coordinates[], size: MapSize, topInse
   );
 }
 
-/** Returns the longest 1, 2 or 5 × 10ⁿ metres that is drawn in at most `maxLength` pixels. */
-export function getRoundDistance(metresPerPixel: number, maxLength: number): number {
-  const maxMetres = metresPerPixel * maxLength;
+/** Returns the longest 1, 2 or 5 × 10ⁿ metres that fits the scale bar. */
+export function getScaleDistance(metresPerPixel: number): number {
+  const maxMetres = metresPerPixel * MAX_SCALE_BAR_LENGTH;
   const magnitude = 10 ** Math.floor(Math.log10(maxMetres));
   return magnitude * ([5, 2].find(step => step * magnitude <= maxMetres) ?? 1);
 }
