@@ -1,39 +1,16 @@
+import {VISIT_TYPES, type VisitType} from '../../domain/codes';
 import type {LocalDate} from '../../domain/dates';
 import type {Block, BlockProgress, CycleActivity} from '../../domain/properties/coverage';
 import type {Property, Visit, WorkDay} from '../../domain/records';
 import {normalizeText} from '../../shared/utils/text';
 import {sql} from '../kysely';
 import {toProperty} from '../records/propertyRecords';
-import {toWorkDay} from '../records/workDayRecords';
 import type {Database} from '../tables';
 import {isInBlock, isInCycleActivity, isToRecover, PROPERTY_VISITS} from './propertyConditions';
-import {getSettings} from './settingsRepository';
+import {findLatestWorkDay} from './workDayRepository';
 
 export interface LatestVisit extends Pick<Visit, 'id' | 'workDayId' | 'visitType'> {
   property: Property;
-}
-
-/**
- * Returns the work day that defines "this cycle" for the agent in Settings: the latest one up to
- * `today` and, of several on that date, the last opened.
- */
-export async function findLatestWorkDay(
-  database: Database,
-  today: LocalDate,
-): Promise<WorkDay | null> {
-  const {agentName, lastOpenedWorkDayId} = await getSettings(database);
-  const row = await database
-    .selectFrom('workDays')
-    .selectAll()
-    .where('agentKey', '=', normalizeText(agentName))
-    .where('date', '<=', today)
-    .where('deletedAt', 'is', null)
-    .orderBy('date', 'desc')
-    .orderBy(sql`id is ${lastOpenedWorkDayId}`, 'desc')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row ? toWorkDay(row) : null;
 }
 
 /** Counts the active properties that the agent in Settings has yet to recover in this cycle. */
@@ -62,7 +39,9 @@ export async function countPropertiesToRecover(
 export async function findLatestVisit(
   database: Database,
   workDay: WorkDay,
+  visitTypes: readonly VisitType[] = VISIT_TYPES,
 ): Promise<LatestVisit | null> {
+  const isCandidate = sql<boolean>`visits.deletedAt is null and visitType in (${sql.join(visitTypes)})`;
   const latestWorkDayId = database
     .selectFrom('workDays')
     .select('id')
@@ -71,9 +50,7 @@ export async function findLatestVisit(
     .where(isInCycleActivity(workDay))
     .where('date', '<=', workDay.date)
     .where(
-      sql<boolean>`exists (
-      select 1 from visits where workDayId = workDays.id and deletedAt is null
-    )`,
+      sql<boolean>`exists (select 1 from visits where workDayId = workDays.id and ${isCandidate})`,
     )
     .orderBy('date', 'desc')
     .orderBy(sql`id = ${workDay.id}`, 'desc')
@@ -84,7 +61,7 @@ export async function findLatestVisit(
     .selectAll('properties')
     .select(['visits.id as visitId', 'workDayId', 'visitType'])
     .where('workDayId', '=', latestWorkDayId)
-    .where('visits.deletedAt', 'is', null)
+    .where(isCandidate)
     .orderBy('visits.createdAt', 'desc')
     .orderBy('entryTime', 'desc')
     .orderBy('visits.id', 'desc')

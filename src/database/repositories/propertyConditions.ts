@@ -41,12 +41,14 @@ export function isToVisit(cycleActivity: CycleActivity, today: LocalDate): Prope
     : sql`not exists (select 1 ${PROPERTY_VISITS} and ${isInCycleActivity(cycleActivity)})`;
 }
 
-/**
- * The agent of `workDay` left the property pending in that cycle, and nobody inspected it.
- * LIRAa replaces a closed property instead of recovering it, so its visits count for neither.
- */
+/** A condition on `workDays`. LIRAa replaces a closed property instead of recovering it. */
+export function isInRecoveryScope(cycleActivity: CycleActivity): RawBuilder<SqlBool> {
+  return sql`${isInCycle(cycleActivity)} and workDays.activity <> 'LIRAA'`;
+}
+
+/** The agent of `workDay` left the property pending in that cycle, and nobody inspected it. */
 export function isToRecover(workDay: WorkDay): PropertyCondition {
-  const isRelevantWorkDay = sql`${isInCycle(workDay)} and workDays.activity <> 'LIRAA'`;
+  const isRelevantWorkDay = isInRecoveryScope(workDay);
   return sql`properties.id in (
       select visits.propertyId from workDays cross join visits on visits.workDayId = workDays.id
       where workDays.agentKey = ${normalizeText(workDay.agentName)} and ${isRelevantWorkDay}
@@ -68,3 +70,8 @@ export const IS_POSITIVE: PropertyCondition = sql`properties.id in (
       and (workDays.cycleYear, workDays.cycle) > (positiveDay.cycleYear, positiveDay.cycle)
   )
 )`;
+
+export const LIST_ORDER_COLUMNS = sql`neighbourhoodKey, blockKey, orderInBlockKey, id`;
+
+export const OLDEST_VISIT_FIRST = sql`date, entryTime, visits.createdAt, visits.id`;
+export const NEWEST_VISIT_FIRST = sql`date desc, entryTime desc, visits.createdAt desc, visits.id desc`;

@@ -1,5 +1,6 @@
+import {getNaturalSortKey, normalizeText} from '../../shared/utils/text';
 import {addLocalDays, type LocalDate} from '../dates';
-import type {Address, WorkDay} from '../records';
+import type {Address, Property, WorkDay} from '../records';
 
 const STRATEGIC_POINT_INTERVAL_DAYS = 15;
 
@@ -17,6 +18,11 @@ export interface BlockProgress extends Block {
   pendingCount: number;
 }
 
+/** Equal keys mean the same block, however it is spelled. */
+export function getBlockKey({neighbourhood, block}: Block): string {
+  return JSON.stringify([normalizeText(neighbourhood), getNaturalSortKey(block)]);
+}
+
 export function isSameCycleActivity(left: CycleActivity, right: CycleActivity): boolean {
   return (
     left.cycleYear === right.cycleYear &&
@@ -28,4 +34,16 @@ export function isSameCycleActivity(left: CycleActivity, right: CycleActivity): 
 /** A strategic point is due on `today` when it has no visit after the returned date. */
 export function getDueCutoffDate(today: LocalDate): LocalDate {
   return addLocalDays(today, -STRATEGIC_POINT_INTERVAL_DAYS);
+}
+
+export function isStrategicPointDue(
+  {type, isActive}: Property,
+  lastVisitDate: LocalDate | undefined,
+  today: LocalDate,
+): boolean {
+  return (
+    type === 'PE' &&
+    isActive &&
+    (lastVisitDate === undefined || lastVisitDate <= getDueCutoffDate(today))
+  );
 }
