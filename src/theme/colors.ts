@@ -3,6 +3,7 @@ export const colors = {
   hero: '#991b1b',
   heroTile: 'rgba(255, 255, 255, 0.12)',
   background: '#f3f4f6',
+  mapBackground: '#f8fafc',
   surface: '#ffffff',
   inverseSurface: '#1f2937',
   divider: '#e5e7eb',

@@ -3,11 +3,15 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from './useFeedback';
 
-/** Asks before a screen with unsaved input closes. Call `disableGuard` after a successful save. */
-export function useDiscardGuard(
-  hasUnsavedInput: boolean,
-  onDiscard?: () => void,
-): {disableGuard(): void} {
+interface DiscardGuard {
+  /** Asks the guard's question, for input that closes without navigation. */
+  confirmDiscard(): Promise<boolean>;
+  /** Lets the screen close after a successful save. */
+  disableGuard(): void;
+}
+
+/** Asks before a screen with unsaved input closes. */
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): DiscardGuard {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {requestConfirmation} = useFeedback();
@@ -34,6 +38,7 @@ export function useDiscardGuard(
   });
 
   return {
+    confirmDiscard,
     disableGuard: () => {
       isDisabledRef.current = true;
     },

@@ -1,5 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 import {createLocationTracker, type LocationTracker} from '../../services/location/locationTracker';
+import {createPdfQueue, type PdfQueue} from '../../services/pdf/renderPdf';
 import type {Services} from '../../services/Services';
 import {createBulkTaskStore, type BulkTaskState} from './bulkTaskStore';
 import {createDialogStore, type DialogState} from './dialogStore';
@@ -10,6 +11,7 @@ export interface AppStores {
   dialogStore: StoreApi<DialogState>;
   bulkTaskStore: StoreApi<BulkTaskState>;
   locationTracker: LocationTracker;
+  pdfQueue: PdfQueue;
 }
 
 export function createAppStores(services: Services): AppStores {
@@ -18,5 +20,6 @@ export function createAppStores(services: Services): AppStores {
     dialogStore: createDialogStore(),
     bulkTaskStore: createBulkTaskStore(),
     locationTracker: createLocationTracker(services.locationProvider),
+    pdfQueue: createPdfQueue(services),
   };
 }

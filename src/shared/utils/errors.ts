@@ -22,10 +22,9 @@ export class CancellationError extends Error {
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|ENSCOCOAERRORDOMAIN640/i;
 
 function isDiskFullError(error: unknown): boolean {
-  if (!(error instanceof Error)) {
-    return false;
-  }
-  return DISK_FULL_PATTERN.test(`${'code' in error ? error.code : ''} ${error.message}`);
+  // A native module can reject with an object that is not an instance of Error.
+  const {code, message} = Object(error);
+  return DISK_FULL_PATTERN.test(`${code} ${message}`);
 }
 
 /** Returns the cause of `error` in the user's terms. Exception text is never shown. */

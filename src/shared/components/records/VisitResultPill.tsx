@@ -17,10 +17,19 @@ const APPEARANCES: Record<VisitResult | 'NOT_VISITED', {tone: Tone; icon?: IconN
 interface VisitResultPillProps {
   /** Null for a property that has no visit. */
   result: VisitResult | null;
+  /** Drops the colour, for a result from an earlier cycle. */
+  isMuted?: boolean;
 }
 
-export function VisitResultPill({result}: VisitResultPillProps): ReactElement {
+export function VisitResultPill({result, isMuted = false}: VisitResultPillProps): ReactElement {
   const {t} = useTranslation();
   const resultKey = result ?? 'NOT_VISITED';
-  return <TonePill {...APPEARANCES[resultKey]} label={t(`terms.visitResults.${resultKey}`)} />;
+  const {icon, tone} = APPEARANCES[resultKey];
+  return (
+    <TonePill
+      icon={icon}
+      tone={isMuted ? 'neutral' : tone}
+      label={t(`terms.visitResults.${resultKey}`)}
+    />
+  );
 }
