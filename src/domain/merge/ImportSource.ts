@@ -1,6 +1,7 @@
 import type {Message} from '../../i18n/messages';
 import type {Timestamp} from '../dates';
-import type {RecordSet} from '../records';
+import type {Bulletin, RecordSet} from '../records';
+import type {PortableSettings} from './BackupRows';
 
 export interface InvalidRow {
   /** One-based, as a spreadsheet program shows it. */
@@ -26,4 +27,7 @@ export interface ImportSource {
   recordsWithoutIds: RecordSet;
   ignoredColumns: string[];
   invalidRows: InvalidRow[];
+  /** Only a backup has these two. */
+  settings?: PortableSettings;
+  bulletins?: Bulletin[];
 }

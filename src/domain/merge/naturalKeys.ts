@@ -9,7 +9,7 @@ import {getWorkDayKey, type WorkDayIdentity} from '../work-days/workDayKey';
 const UUID_VERSION_INDEX = 14;
 
 /** A row starts at `updatedAt` 0, and each import that fills one of its values adds 1. */
-const MAX_UNEDITED_UPDATED_AT = 1_000;
+export const MAX_UNEDITED_UPDATED_AT = 1_000;
 
 /**
  * Returns a function that derives the property id of each row of one file, called in file order.

@@ -1,0 +1,51 @@
+import type {Sample, Visit} from '../records';
+import {getTubeRange} from '../visits/visitMeasures';
+import {isDeepEqual} from './recordComparison';
+
+type CounterpartFinder = (sample: Sample, sampleIndex: number) => Sample | undefined;
+
+/** A result read from a row without ids has `resultUpdatedAt` 0, which is still later than none. */
+function takeLaterResult(sample: Sample, counterpart: Sample | undefined): Sample {
+  if (!counterpart || (counterpart.resultUpdatedAt ?? -1) <= (sample.resultUpdatedAt ?? -1)) {
+    return sample;
+  }
+  const {isPositive, hasAlbopictus, resultUpdatedAt} = counterpart;
+  return {...sample, isPositive, hasAlbopictus, resultUpdatedAt};
+}
+
+/** Returns `visit` itself when no result changes. */
+function takeLaterResults(visit: Visit, findCounterpart: CounterpartFinder): Visit {
+  const samples = visit.samples.map((sample, index) =>
+    takeLaterResult(sample, findCounterpart(sample, index)),
+  );
+  const isChanged = samples.some((sample, index) => sample !== visit.samples[index]);
+  return isChanged ? {...visit, samples} : visit;
+}
+
+/** Gives each sample of `visit` the result that it has in `otherVersion`, where that is later. */
+export function mergeLabResults(visit: Visit, otherVersion: Visit): Visit {
+  return takeLaterResults(visit, sample => otherVersion.samples.find(({id}) => id === sample.id));
+}
+
+/**
+ * Gives `visit` the results of `row`, a spreadsheet's copy of it that has one sample per tube.
+ * A result that was entered in the app follows its tube. The spreadsheet itself tells how many
+ * samples are positive but not which, so that count applies only to a visit with no result yet.
+ */
+export function mergeRowLabResults(visit: Visit, row: Visit): Visit {
+  const canApplyCount =
+    visit.samples.every(sample => sample.resultUpdatedAt === null) &&
+    isDeepEqual(getTubeRange(visit.samples), getTubeRange(row.samples));
+  const enteredResults = row.samples.filter(({resultUpdatedAt}) => Boolean(resultUpdatedAt));
+
+  return takeLaterResults(visit, (sample, sampleIndex) => {
+    const tubeResults = enteredResults.filter(
+      ({tubeStart}) => tubeStart >= sample.tubeStart && tubeStart <= sample.tubeEnd,
+    );
+    if (tubeResults.length > 0) {
+      return tubeResults.find(({isPositive}) => isPositive) ?? tubeResults[0];
+    }
+    const countedResult = row.samples[sampleIndex];
+    return canApplyCount && countedResult?.resultUpdatedAt === 0 ? countedResult : undefined;
+  });
+}
