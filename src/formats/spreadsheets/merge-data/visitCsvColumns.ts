@@ -1,0 +1,147 @@
+import {z} from 'zod';
+import type {Visit} from '../../../domain/records';
+import {hasAdulticideApplied, hasLarvicideApplied} from '../../../domain/visits/visitMeasures';
+import {groupBy, splitIntoBatches} from '../../../shared/utils/collections';
+import {createCellError} from '../cells/cellErrors';
+import {allowEmpty, rejectEmpty} from '../cells/emptyCells';
+import {
+  defineColumn,
+  getHeaders,
+  type CellFormat,
+  type Column,
+  type ImportColumn,
+} from '../columns/Column';
+import {VISIT_COLUMNS, type VisitRow} from '../columns/visitColumns';
+import {formatCell} from '../csv/formatCsv';
+import {findConvertibleTexts} from './originalTexts';
+import {PROPERTY_FIELDS, SAMPLE_FIELDS, VISIT_FIELDS, WORK_DAY_FIELDS} from './storedFields';
+
+type VisitReference = Pick<Visit, 'id' | 'workDayId'>;
+
+/** Keeps a cell well under the 32,767 characters at which Excel cuts it. */
+const DELETED_VISITS_PER_CELL = 10;
+
+/** Merge data is JSON, which spreadsheet programs keep as text in every locale. */
+function createJsonFormat<Value>(schema: z.ZodType<Value>): CellFormat<Value> {
+  return {
+    type: 'text',
+    parse(text) {
+      try {
+        return schema.parse(JSON.parse(text));
+      } catch {
+        throw createCellError('damagedMergeData', text);
+      }
+    },
+  };
+}
+
+function stringifyList(items: unknown[]): string | null {
+  return items.length > 0 ? JSON.stringify(items) : null;
+}
+
+function stringifyVisitFields(visit: Visit): string {
+  const {id, updatedAt, deletedAt, createdAt, isLowAccuracy, treatment} = visit;
+  const {larvicideProduct = null, adulticideProduct = null} = treatment ?? {};
+  return JSON.stringify(
+    VISIT_FIELDS.listValues({
+      id,
+      updatedAt,
+      deletedAt,
+      createdAt,
+      isLowAccuracy,
+      unappliedLarvicide: hasLarvicideApplied(visit) ? null : larvicideProduct,
+      unappliedAdulticide: hasAdulticideApplied(visit) ? null : adulticideProduct,
+    }),
+  );
+}
+
+export const MERGE_COLUMNS = {
+  visitData: defineColumn('visitData', rejectEmpty(createJsonFormat(VISIT_FIELDS.schema)), row =>
+    stringifyVisitFields(row.visit),
+  ),
+  sampleData: defineColumn(
+    'sampleData',
+    allowEmpty(createJsonFormat(z.array(SAMPLE_FIELDS.schema))),
+    row => stringifyList(row.visit.samples.map(SAMPLE_FIELDS.listValues)),
+  ),
+  propertyData: defineColumn(
+    'propertyData',
+    rejectEmpty(createJsonFormat(PROPERTY_FIELDS.schema)),
+    row => JSON.stringify(PROPERTY_FIELDS.listValues(row.property)),
+  ),
+  workDayData: defineColumn(
+    'workDayData',
+    rejectEmpty(createJsonFormat(WORK_DAY_FIELDS.schema)),
+    row => JSON.stringify(WORK_DAY_FIELDS.listValues(row.workDay)),
+  ),
+  originalTexts: defineColumn(
+    'originalTexts',
+    allowEmpty(createJsonFormat(z.record(z.string(), z.string()))),
+    row => {
+      const texts = findConvertibleTexts(row);
+      return texts && JSON.stringify(texts);
+    },
+  ),
+} satisfies Record<string, Column<VisitRow>>;
+
+/** The columns that describe one visit completely. */
+export const LOSSLESS_VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
+  ...VISIT_COLUMNS,
+  ...Object.values(MERGE_COLUMNS),
+];
+
+/** Holds each deleted visit as a nested row of LOSSLESS_VISIT_COLUMNS. */
+export const DELETED_VISITS_COLUMN: ImportColumn<string[][] | null> = {
+  ...allowEmpty(
+    createJsonFormat(z.array(z.array(z.string()).length(LOSSLESS_VISIT_COLUMNS.length))),
+  ),
+  headers: getHeaders('deletedVisits'),
+};
+
+/**
+ * Returns the deleted visits that each exported visit carries, by the id of that visit. They go on
+ * the first rows of their work day, or on the first rows of the file when that day has no row.
+ */
+function assignDeletedRows(
+  exportedVisits: readonly VisitReference[],
+  deletedRows: readonly VisitRow[],
+): Map<string, VisitRow[]> {
+  const rowsByVisitId = new Map<string, VisitRow[]>();
+  if (exportedVisits.length === 0) {
+    return rowsByVisitId;
+  }
+  const visitsByWorkDayId = groupBy(exportedVisits, visit => visit.workDayId);
+  const rowsByCandidateVisits = groupBy(
+    deletedRows,
+    row => visitsByWorkDayId.get(row.workDay.id) ?? exportedVisits,
+  );
+  for (const [candidateVisits, rows] of rowsByCandidateVisits) {
+    splitIntoBatches(rows, DELETED_VISITS_PER_CELL).forEach((batch, batchIndex) => {
+      const {id} = candidateVisits[batchIndex % candidateVisits.length];
+      rowsByVisitId.set(id, (rowsByVisitId.get(id) ?? []).concat(batch));
+    });
+  }
+  return rowsByVisitId;
+}
+
+/**
+ * Returns the columns of one visit CSV. `exportedVisits` lists all of its rows, in file order.
+ * `deletedRows` must match the same filter, or the file would disclose other neighbourhoods.
+ */
+export function createVisitCsvColumns(
+  exportedVisits: readonly VisitReference[],
+  deletedRows: readonly VisitRow[],
+): Array<Column<VisitRow>> {
+  const deletedRowsByVisitId = assignDeletedRows(exportedVisits, deletedRows);
+  const deletedVisitsColumn = defineColumn(
+    'deletedVisits',
+    DELETED_VISITS_COLUMN,
+    ({visit}: VisitRow) =>
+      stringifyList(
+        (deletedRowsByVisitId.get(visit.id) ?? []).map(deletedRow =>
+          LOSSLESS_VISIT_COLUMNS.map(column => formatCell(column, deletedRow, 'en')),
+        ),
+      ),
+  );
+  return [...LOSSLESS_VISIT_COLUMNS, deletedVisitsColumn];
+}
