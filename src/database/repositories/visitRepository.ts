@@ -13,6 +13,7 @@ import {isVisitPending} from '../../domain/visits/visitMeasures';
 import {suggestVisitType} from '../../domain/visits/visitPrefill';
 import {findSampleCategoryViolations, findTubeViolations} from '../../domain/visits/visitRules';
 import {createVisitSchema, type VisitFormValues} from '../../domain/visits/visitSchema';
+import type {NewVisitTarget, VisitTarget} from '../../domain/visits/VisitTarget';
 import {decodeMessage} from '../../i18n/messages';
 import {getRequired, indexById} from '../../shared/utils/collections';
 import {UserFacingError} from '../../shared/utils/errors';
@@ -25,11 +26,7 @@ import {runInTransaction} from '../transactions';
 import {getSettings} from './settingsRepository';
 import {findPreviousVisitSavedAt, listOtherSamples, listPropertyVisitRows} from './visitQueries';
 
-type NewVisitTarget = Pick<Visit, 'propertyId' | 'workDayId'>;
-
-export type VisitTarget = {visitId: string} | NewVisitTarget;
-
-export interface DatedVisit extends Visit {
+interface DatedVisit extends Visit {
   date: LocalDate;
 }
 

@@ -37,7 +37,7 @@ export function countTreatableDeposits(visit: Pick<Visit, 'depositCounts'>): num
 }
 
 /** A product name alone is not a finding, because the form prefills it. */
-export function hasFindings(visit: Omit<VisitFindings, 'pendingStatus'>): boolean {
+function hasFindings(visit: Omit<VisitFindings, 'pendingStatus'>): boolean {
   return (
     countInspectedDeposits(visit) + countEliminatedDeposits(visit) + visit.samples.length > 0 ||
     hasLarvicideApplied(visit) ||

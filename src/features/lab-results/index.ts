@@ -1,3 +1,6 @@
 import type {ScreenRegistry} from '../../shared/navigation/routes';
+import {LabResultsScreen} from './screens/LabResultsScreen';
 
-export const labResultScreens: ScreenRegistry = {};
+export {LabResultControl} from './components/LabResultControl';
+
+export const labResultScreens: ScreenRegistry = {LabResults: LabResultsScreen};

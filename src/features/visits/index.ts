@@ -1,3 +1,6 @@
 import type {ScreenRegistry} from '../../shared/navigation/routes';
+import {VisitFormScreen} from './screens/VisitFormScreen';
 
-export const visitScreens: ScreenRegistry = {};
+export {DraftBanner} from './components/DraftBanner';
+
+export const visitScreens: ScreenRegistry = {VisitForm: VisitFormScreen};

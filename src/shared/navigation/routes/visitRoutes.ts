@@ -1,5 +1,3 @@
-export type VisitRoutes = {
-  /** Edits a saved visit, or starts a new one. */
-  VisitForm: {visitId: string} | {propertyId: string; workDayId: string};
-  LabResults: undefined;
-};
+import type {VisitTarget} from '../../../domain/visits/VisitTarget';
+
+export type VisitRoutes = {VisitForm: VisitTarget; LabResults: undefined};

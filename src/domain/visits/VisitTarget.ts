@@ -1,0 +1,6 @@
+import type {Visit} from '../records';
+
+export type NewVisitTarget = Pick<Visit, 'propertyId' | 'workDayId'>;
+
+/** What a visit form opens on: a saved visit, or the property and work day of a new one. */
+export type VisitTarget = {visitId: string} | NewVisitTarget;

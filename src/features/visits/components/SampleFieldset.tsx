@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {DepositCategory} from '../../../domain/codes';
+import {TextField} from '../../../shared/components/form/TextField';
+import {Columns} from '../../../shared/components/layout/Columns';
+import {IconButton} from '../../../shared/components/ui/IconButton';
+import {colors, radii, spacing} from '../../../theme';
+import {useTubeEndDefault} from '../hooks/useTubeEndDefault';
+import {SampleCategoryField} from './SampleCategoryField';
+import {SampleResultField} from './SampleResultField';
+import {SampleSplitOffer} from './SampleSplitOffer';
+
+const NUMBER_FIELDS = ['sampleNumber', 'tubeStart', 'tubeEnd'] as const;
+
+interface SampleFieldsetProps {
+  sampleIndex: number;
+  isSavedVisit: boolean;
+  onCategoryChange(category: DepositCategory | null): void;
+  onRemove(): void;
+  onSplit(): void;
+}
+
+export function SampleFieldset({
+  sampleIndex,
+  isSavedVisit,
+  onCategoryChange,
+  onRemove,
+  onSplit,
+}: SampleFieldsetProps): ReactElement {
+  const {t} = useTranslation();
+  useTubeEndDefault(sampleIndex);
+  return (
+    <View style={styles.fieldset}>
+      <Columns>
+        {NUMBER_FIELDS.map(fieldName => (
+          <TextField
+            key={fieldName}
+            name={`samples.${sampleIndex}.${fieldName}`}
+            label={t(`visits.samples.${fieldName}`)}
+            inputMode={fieldName === 'sampleNumber' ? 'text' : 'numeric'}
+            autoCapitalize="characters"
+            selectTextOnFocus
+          />
+        ))}
+      </Columns>
+      <SampleSplitOffer sampleIndex={sampleIndex} onSplit={onSplit} />
+      <View style={styles.categoryRow}>
+        <View style={styles.category}>
+          <SampleCategoryField sampleIndex={sampleIndex} onChange={onCategoryChange} />
+        </View>
+        <IconButton icon="trash-outline" label={t('visits.samples.remove')} onPress={onRemove} />
+      </View>
+      <SampleResultField sampleIndex={sampleIndex} isInitiallyExpanded={isSavedVisit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldset: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  categoryRow: {flexDirection: 'row', alignItems: 'flex-end', marginRight: -spacing.sm},
+  category: {flex: 1},
+});

@@ -1,0 +1,76 @@
+import {memo, type ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {VisitFormSnapshot} from '../../../database/repositories/visitFormRepository';
+import {isVisitPending} from '../../../domain/visits/visitMeasures';
+import type {VisitFormValues} from '../../../domain/visits/visitSchema';
+import {DateTimeField} from '../../../shared/components/form/DateTimeField';
+import {FormScrollView} from '../../../shared/components/form/FormScrollView';
+import {InlineStack} from '../../../shared/components/layout/InlineStack';
+import {Banner} from '../../../shared/components/ui/Banner';
+import {colors, spacing} from '../../../theme';
+import {DepositTable} from './DepositTable';
+import {PendingStatusField} from './PendingStatusField';
+import {SampleFields} from './SampleFields';
+import {TreatmentFields} from './TreatmentFields';
+import {VisitFootnotes} from './VisitFootnotes';
+import {VisitNotices} from './VisitNotices';
+import {VisitTypeField} from './VisitTypeField';
+
+interface VisitFieldsProps {
+  snapshot: VisitFormSnapshot;
+}
+
+function VisitSections({snapshot}: VisitFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const {lastInspection, otherSamples, storedVisit} = snapshot;
+  const pendingStatus = useWatch<VisitFormValues, 'pendingStatus'>({name: 'pendingStatus'});
+  const isPending = isVisitPending({pendingStatus});
+  return (
+    <FormScrollView contentStyle={styles.content}>
+      <View style={styles.section}>
+        <VisitNotices snapshot={snapshot} />
+        <PendingStatusField previousTreatment={lastInspection?.treatment ?? null} />
+        <InlineStack>
+          <DateTimeField name="entryTime" label={t('visits.entryTime')} mode="time" isLabelHidden />
+          <VisitTypeField />
+        </InlineStack>
+        {isPending && (
+          <Banner icon="information-circle" tone="warning" message={t('visits.notices.pending')} />
+        )}
+      </View>
+      <View style={styles.section}>
+        <DepositTable previousCounts={lastInspection?.depositCounts ?? []} isDisabled={isPending} />
+      </View>
+      <View style={styles.section}>
+        <SampleFields
+          otherSamples={otherSamples}
+          isSavedVisit={storedVisit !== null}
+          isDisabled={isPending}
+        />
+      </View>
+      <View style={styles.section}>
+        <TreatmentFields
+          larvicideProducts={snapshot.larvicideProducts}
+          adulticideProducts={snapshot.adulticideProducts}
+          isDisabled={isPending}
+        />
+      </View>
+      <VisitFootnotes snapshot={snapshot} />
+    </FormScrollView>
+  );
+}
+
+/** Memoised, so that the form's busy and unsaved states do not render the fields. */
+export const VisitFields = memo(VisitSections);
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm},
+  section: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,94 @@
+import {useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  saveVisitForm,
+  type VisitFormSnapshot,
+} from '../../../database/repositories/visitFormRepository';
+import {deleteVisit} from '../../../database/repositories/visitRepository';
+import {formatStreetAddress} from '../../../domain/addresses';
+import type {RecordLocation, Visit} from '../../../domain/records';
+import {createVisitSchema, type VisitFormValues} from '../../../domain/visits/visitSchema';
+import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
+import {useFeedback} from '../../../shared/hooks/useFeedback';
+import {useFormDraft} from '../../../shared/hooks/useFormDraft';
+import {useLocationWatch} from '../../../shared/hooks/useLocationWatch';
+import {useSchemaForm, type FormController} from '../../../shared/hooks/useSchemaForm';
+import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
+import {useLiveValidation} from './useLiveValidation';
+import {useVisitDeletion} from './useVisitDeletion';
+import {useWorkDayOffer} from './useWorkDayOffer';
+
+interface VisitFormController extends FormController<VisitFormValues> {
+  confirmDeletion(): Promise<void>;
+  refreshLocation(): Promise<void>;
+}
+
+export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
+  const {visitId, property, workDay, otherSamples, draftId, isResumed, presetLocation} = snapshot;
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {showToast} = useFeedback();
+  const schema = useMemo(
+    () => createVisitSchema(workDay.activity, otherSamples),
+    [workDay.activity, otherSamples],
+  );
+  const form = useSchemaForm(schema, snapshot.values);
+  useLiveValidation(form, schema);
+
+  // One dialog shows at a time, so the location prompt waits for the offer.
+  const {isOfferOpen} = useWorkDayOffer(snapshot);
+  const locationWatch = useLocationWatch(presetLocation === null && !isOfferOpen);
+
+  function readLocation(): RecordLocation {
+    return presetLocation ?? locationWatch.readLocation(snapshot.previousVisitSavedAt);
+  }
+
+  const {closeDraft} = useFormDraft(form, {
+    draftId,
+    isResumed,
+    readLocation,
+    getTitle: () => formatStreetAddress(property),
+  });
+  const {confirmDeletion} = useVisitDeletion(visitId, closeDraft);
+  const undoAction = useDatabaseMutation(deleteVisit, {
+    onSuccess: () => showToast({kind: 'success', message: t('visits.undone')}),
+  });
+
+  // The form can still be pressed while it slides out.
+  const isSavedRef = useRef(false);
+
+  function closeForm(visit: Visit): void {
+    isSavedRef.current = true;
+    closeDraft();
+    showToast({
+      kind: 'success',
+      message: t('visits.saved', {number: property.number}),
+      action: snapshot.storedVisit
+        ? undefined
+        : {label: t('common.actions.undo'), onPress: () => undoAction.runAction(visitId)},
+    });
+    if (snapshot.isNewVisitToday) {
+      locationWatch.warnIfUnlocated(visit);
+      navigation.popTo('Properties', undefined, {merge: true});
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const saveAction = useDatabaseMutation(saveVisitForm, {onSuccess: closeForm});
+
+  async function saveValues(values: VisitFormValues): Promise<void> {
+    if (!isSavedRef.current) {
+      const ids = {visitId, draftId, propertyId: property.id, workDayId: workDay.id};
+      await saveAction.runAction({...ids, values, location: readLocation()});
+    }
+  }
+
+  return {
+    form,
+    submitForm: form.handleSubmit(saveValues),
+    isSaving: saveAction.isRunning,
+    confirmDeletion,
+    refreshLocation: locationWatch.refreshLocation,
+  };
+}
