@@ -1,15 +1,22 @@
 import {toLocalDate, type Timestamp} from '../../domain/dates';
 import type {DraftId} from '../../domain/drafts/Draft';
 import {NO_LOCATION} from '../../domain/location';
-import type {RecordLocation, Visit} from '../../domain/records';
+import type {Property, RecordLocation, Visit} from '../../domain/records';
 import {getVisitDraftId, restoreDraftValues} from '../../domain/visits/visitDraft';
 import type {VisitFormValues} from '../../domain/visits/visitSchema';
 import type {VisitTarget} from '../../domain/visits/VisitTarget';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 import {deleteDraft, findDraft} from './draftRepository';
+import {deleteProperty} from './propertyRepository';
 import {coversNeighbourhood, listProducts} from './visitQueries';
-import {loadVisitForm, saveVisit, type VisitFormData, type VisitInput} from './visitRepository';
+import {
+  deleteVisit,
+  loadVisitForm,
+  saveVisit,
+  type VisitFormData,
+  type VisitInput,
+} from './visitRepository';
 
 /** Everything that the form screen reads. It does not change while the form is open. */
 export interface VisitFormSnapshot extends VisitFormData {
@@ -56,5 +63,21 @@ export function saveVisitForm(
   return runInTransaction(database, async transaction => {
     await deleteDraft(transaction, draftId);
     return saveVisit(transaction, input, now);
+  });
+}
+
+export interface NewVisit {
+  visitId: string;
+  property: Pick<Property, 'id' | 'number'>;
+  /** Whether the press that started the visit also registered the property. */
+  isNewProperty: boolean;
+}
+
+export function undoVisit(database: Database, newVisit: NewVisit, now: Timestamp): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    await deleteVisit(transaction, newVisit.visitId, now);
+    if (newVisit.isNewProperty) {
+      await deleteProperty(transaction, newVisit.property.id, now);
+    }
   });
 }

@@ -55,7 +55,7 @@ export function useFormDraft<Values extends FieldValues>(
     trackWrite(deleteDraft(database, draftId));
   }
 
-  const {disableGuard} = useDiscardGuard(hasUnsavedInput);
+  const {disableGuard} = useDiscardGuard(hasUnsavedInput, discardDraft);
 
   const storeInput = useEffectEvent(() => {
     const values = getValues();

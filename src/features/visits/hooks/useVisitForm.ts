@@ -1,10 +1,10 @@
+import {useRoute} from '@react-navigation/native';
 import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   saveVisitForm,
   type VisitFormSnapshot,
 } from '../../../database/repositories/visitFormRepository';
-import {deleteVisit} from '../../../database/repositories/visitRepository';
 import {formatStreetAddress} from '../../../domain/addresses';
 import type {RecordLocation, Visit} from '../../../domain/records';
 import {createVisitSchema, type VisitFormValues} from '../../../domain/visits/visitSchema';
@@ -13,8 +13,10 @@ import {useFeedback} from '../../../shared/hooks/useFeedback';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useLocationWatch} from '../../../shared/hooks/useLocationWatch';
 import {useSchemaForm, type FormController} from '../../../shared/hooks/useSchemaForm';
+import type {RouteProps} from '../../../shared/navigation/routes';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {useLiveValidation} from './useLiveValidation';
+import {useSavedVisitToast} from './useSavedVisitToast';
 import {useVisitDeletion} from './useVisitDeletion';
 import {useWorkDayOffer} from './useWorkDayOffer';
 
@@ -27,6 +29,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
   const {visitId, property, workDay, otherSamples, draftId, isResumed, presetLocation} = snapshot;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {isNewProperty = false} = useRoute<RouteProps<'VisitForm'>['route']>().params;
   const {showToast} = useFeedback();
   const schema = useMemo(
     () => createVisitSchema(workDay.activity, otherSamples),
@@ -50,9 +53,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
     getTitle: () => formatStreetAddress(property),
   });
   const {confirmDeletion} = useVisitDeletion(visitId, closeDraft);
-  const undoAction = useDatabaseMutation(deleteVisit, {
-    onSuccess: () => showToast({kind: 'success', message: t('visits.undone')}),
-  });
+  const {showSavedVisitToast} = useSavedVisitToast();
 
   // The form can still be pressed while it slides out.
   const isSavedRef = useRef(false);
@@ -60,13 +61,11 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
   function closeForm(visit: Visit): void {
     isSavedRef.current = true;
     closeDraft();
-    showToast({
-      kind: 'success',
-      message: t('visits.saved', {number: property.number}),
-      action: snapshot.storedVisit
-        ? undefined
-        : {label: t('common.actions.undo'), onPress: () => undoAction.runAction(visitId)},
-    });
+    if (snapshot.storedVisit) {
+      showToast({kind: 'success', message: t('visits.saved', {number: property.number})});
+    } else {
+      showSavedVisitToast({visitId, property, isNewProperty});
+    }
     if (snapshot.isNewVisitToday) {
       locationWatch.warnIfUnlocated(visit);
       navigation.popTo('Properties', undefined, {merge: true});
