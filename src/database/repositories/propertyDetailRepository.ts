@@ -1,15 +1,10 @@
 import type {Property, Visit, WorkDay} from '../../domain/records';
-import {getRequired, indexById} from '../../shared/utils/collections';
 import {attachVisitDetails} from '../records/visitRecords';
-import {findWorkDaysByIds} from '../records/workDayRecords';
 import type {Database} from '../tables';
-import {NEWEST_VISIT_FIRST} from './propertyConditions';
 import {getProperty, hasDependentRecords} from './propertyRepository';
+import {listPropertyVisitRows} from './visitQueries';
 
-export interface HistoryEntry {
-  visit: Visit;
-  workDay: WorkDay;
-}
+export type HistoryEntry = Visit & Pick<WorkDay, 'date' | 'activity' | 'cycle'>;
 
 export interface PropertyDetail {
   property: Property;
@@ -22,20 +17,16 @@ export async function loadPropertyDetail(
   database: Database,
   propertyId: string,
 ): Promise<PropertyDetail> {
-  const rows = await database
-    .selectFrom('visits')
-    .innerJoin('workDays', 'workDays.id', 'visits.workDayId')
-    .selectAll('visits')
-    .where('propertyId', '=', propertyId)
-    .where('visits.deletedAt', 'is', null)
-    .orderBy(NEWEST_VISIT_FIRST)
-    .execute();
+  const rows = await listPropertyVisitRows(database, propertyId);
   const visits = await attachVisitDetails(database, rows);
-  const workDayIds = visits.map(visit => visit.workDayId);
-  const workDaysById = indexById(await findWorkDaysByIds(database, workDayIds));
   return {
     property: await getProperty(database, propertyId),
-    history: visits.map(visit => ({visit, workDay: getRequired(workDaysById, visit.workDayId)})),
+    history: rows.map(({date, activity, cycle}, index) => ({
+      ...visits[index],
+      date,
+      activity,
+      cycle,
+    })),
     canDelete: !(await hasDependentRecords(database, propertyId)),
   };
 }

@@ -10,6 +10,7 @@ import {findLatestWorkDay} from './workDayRepository';
 
 /** What the Properties screen shows around its list. */
 export interface PropertyOverview {
+  today: LocalDate;
   hasProperties: boolean;
   recoveryCount: number;
   latestWorkDay: WorkDay | null;
@@ -30,6 +31,7 @@ export async function loadPropertyOverview(
     latestWorkDay?.date === today ? await loadSuggestion(database, latestWorkDay, mode) : null;
   const address = suggestion ? getSuggestedBlock(suggestion) : latestVisit?.property;
   return {
+    today,
     hasProperties: (await findLastSavedProperty(database)) !== null,
     recoveryCount: await countPropertiesToRecover(database, today),
     latestWorkDay,

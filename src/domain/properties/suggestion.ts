@@ -15,6 +15,8 @@ export interface RegisteredSuggestion {
 export interface PredictedSuggestion {
   kind: 'PREDICTED';
   values: PropertyFormValues;
+  /** The property next door, from which `values` were predicted. */
+  previousPropertyId: string;
 }
 
 export interface EmptySuggestion {
@@ -120,5 +122,9 @@ export function suggestInBlock(
   const property = propertyAhead ?? route.find(isUnvisited);
   return property
     ? {kind: 'REGISTERED', reason: 'UNVISITED', property, canCompleteBlock: !propertyAhead}
-    : {kind: 'PREDICTED', values: predictProperty(visitedProperties, properties)};
+    : {
+        kind: 'PREDICTED',
+        values: predictProperty(visitedProperties, properties),
+        previousPropertyId: route[lastIndex].id,
+      };
 }

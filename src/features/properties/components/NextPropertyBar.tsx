@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import type {Suggestion} from '../../../domain/properties/suggestion';
+import type {WorkDay} from '../../../domain/records';
+import type {LocationWatch} from '../../../shared/hooks/useLocationWatch';
+import {useSuggestionActions} from '../hooks/useSuggestionActions';
+import {EmptySuggestionPanel} from './EmptySuggestionPanel';
+import {PredictedSuggestionPanel} from './PredictedSuggestionPanel';
+import {RegisteredSuggestionPanel} from './RegisteredSuggestionPanel';
+
+interface NextPropertyBarProps {
+  suggestion: Suggestion;
+  workDay: WorkDay;
+  dataVersion: number | null;
+  locationWatch: LocationWatch;
+  canLeaveRecovery: boolean;
+  onLeaveRecovery(): void;
+}
+
+export function NextPropertyBar({
+  suggestion,
+  workDay,
+  dataVersion,
+  locationWatch,
+  canLeaveRecovery,
+  onLeaveRecovery,
+}: NextPropertyBarProps): ReactElement {
+  const actions = useSuggestionActions(workDay.id, dataVersion, locationWatch);
+  switch (suggestion.kind) {
+    case 'REGISTERED':
+      return (
+        <RegisteredSuggestionPanel
+          suggestion={suggestion}
+          actions={actions}
+          onLeaveRecovery={canLeaveRecovery ? onLeaveRecovery : undefined}
+        />
+      );
+    case 'PREDICTED':
+      return (
+        <PredictedSuggestionPanel
+          key={JSON.stringify(suggestion.values)}
+          predictedValues={suggestion.values}
+          actions={actions}
+        />
+      );
+    case 'EMPTY':
+      return (
+        <EmptySuggestionPanel
+          suggestion={suggestion}
+          neighbourhood={workDay.neighbourhood}
+          onLeaveRecovery={onLeaveRecovery}
+        />
+      );
+  }
+}

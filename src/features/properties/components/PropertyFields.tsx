@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PropertyFormData} from '../../../database/repositories/propertyFormRepository';
+import {ChoiceField} from '../../../shared/components/form/ChoiceField';
+import {TextField} from '../../../shared/components/form/TextField';
+import {Columns} from '../../../shared/components/layout/Columns';
+import {listPropertyTypeOptions} from '../utils/listPropertyTypeOptions';
+import {StreetField} from './StreetField';
+
+/** Mostly digits, but `10A`, `12/1` and `s/n` need more than a number pad. */
+const CODE_INPUT_PROPS = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  selectTextOnFocus: true,
+} as const;
+
+interface PropertyFieldsProps {
+  data: PropertyFormData;
+}
+
+export function PropertyFields({
+  data: {initialValues, neighbourhoods},
+}: PropertyFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const hasStreet = initialValues.street !== '';
+  return (
+    <>
+      <StreetField hasAutoFocus={!hasStreet} />
+      <Columns>
+        <TextField
+          {...CODE_INPUT_PROPS}
+          name="number"
+          label={t('properties.form.number')}
+          placeholder={t('properties.form.numberPlaceholder')}
+          autoFocus={hasStreet && initialValues.number === ''}
+          nextFieldName="complement"
+        />
+        <TextField
+          name="complement"
+          label={t('properties.form.complement')}
+          placeholder={t('properties.form.optional')}
+          nextFieldName="neighbourhood"
+        />
+      </Columns>
+      <TextField
+        name="neighbourhood"
+        label={t('terms.neighbourhood')}
+        suggestions={neighbourhoods}
+        nextFieldName="block"
+      />
+      <Columns weights={[4, 3, 4]}>
+        <TextField
+          {...CODE_INPUT_PROPS}
+          name="block"
+          label={t('terms.block')}
+          nextFieldName="side"
+        />
+        <TextField
+          {...CODE_INPUT_PROPS}
+          name="side"
+          label={t('properties.form.side')}
+          nextFieldName="residentCount"
+        />
+        <TextField
+          name="residentCount"
+          label={t('properties.form.residentCount')}
+          placeholder={t('properties.form.optional')}
+          inputMode="numeric"
+        />
+      </Columns>
+      <ChoiceField
+        name="type"
+        label={t('properties.form.type')}
+        options={listPropertyTypeOptions(t)}
+      />
+    </>
+  );
+}

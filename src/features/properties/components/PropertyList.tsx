@@ -1,0 +1,111 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {PropertySearch} from '../../../database/repositories/propertyListRepository';
+import {getBlockKey} from '../../../domain/properties/coverage';
+import type {PropertyListItem} from '../../../domain/properties/propertyList';
+import {VirtualList} from '../../../shared/components/layout/VirtualList';
+import {AppText} from '../../../shared/components/ui/AppText';
+import {colors, sizes, spacing} from '../../../theme';
+import {insertBlockHeaders, type ListEntry} from '../utils/insertBlockHeaders';
+import {BlockHeader} from './BlockHeader';
+import {PropertyListRow} from './PropertyListRow';
+import {RegisterAddressButton} from './RegisterAddressButton';
+
+/** Keeps the previous house in view above the suggestion, and a toast clear of it below. */
+const SUGGESTION_VIEW_POSITION = 0.5;
+
+interface PropertyListProps {
+  /** Not empty. */
+  items: readonly PropertyListItem[];
+  search: PropertySearch;
+  suggestedPropertyId: string | null;
+  /** The property to keep in view, which is in `search.currentBlock`. Null scrolls to the top. */
+  scrollTargetId: string | null;
+  onEndReached(): void;
+}
+
+export function PropertyList({
+  items,
+  search,
+  suggestedPropertyId,
+  scrollTargetId,
+  onEndReached,
+}: PropertyListProps): ReactElement {
+  const {t} = useTranslation();
+  const {searchText, filter, today, latestWorkDay, currentBlock} = search;
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const [hasLayout, setHasLayout] = useState(false);
+  const entries = useMemo(() => insertBlockHeaders(items), [items]);
+  const headerIndices = useMemo(
+    () => entries.flatMap((entry, index) => (entry.kind === 'HEADER' ? index : [])),
+    [entries],
+  );
+  const targetIndex = entries.findIndex(entry => entry.key === scrollTargetId);
+  const isCurrentBlockPartial =
+    currentBlock !== null &&
+    getBlockKey(items[items.length - 1].property) === getBlockKey(currentBlock);
+
+  useEffect(() => {
+    if (scrollTargetId !== null && targetIndex < 0 && isCurrentBlockPartial) {
+      onEndReached();
+    }
+  }, [isCurrentBlockPartial, onEndReached, scrollTargetId, targetIndex]);
+
+  useEffect(() => {
+    if (targetIndex < 0) {
+      listRef.current?.scrollToTop();
+    } else if (hasLayout) {
+      listRef.current?.scrollToIndex({index: targetIndex, viewPosition: SUGGESTION_VIEW_POSITION});
+    }
+  }, [filter, hasLayout, searchText, targetIndex]);
+
+  function renderEntry({item: entry}: {item: ListEntry}): ReactElement {
+    return entry.kind === 'HEADER' ? (
+      <BlockHeader
+        neighbourhood={entry.block.neighbourhood}
+        block={entry.block.block}
+        workDay={latestWorkDay}
+      />
+    ) : (
+      <PropertyListRow
+        item={entry.item}
+        today={today}
+        cycleActivity={latestWorkDay}
+        isSuggested={entry.key === suggestedPropertyId}
+      />
+    );
+  }
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={entries}
+      keyExtractor={entry => entry.key}
+      getItemType={entry => entry.kind}
+      renderItem={renderEntry}
+      stickyHeaderIndices={headerIndices}
+      onLoad={() => setHasLayout(true)}
+      onEndReached={onEndReached}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {searchText.trim() !== '' && filter === 'ALL' && (
+            <>
+              <AppText color={colors.secondaryText} style={styles.question}>
+                {t('properties.list.notListed')}
+              </AppText>
+              <RegisterAddressButton searchText={searchText} variant="secondary" />
+            </>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum height lets the last row scroll above a toast.
+  footer: {minHeight: sizes.touchHeight + spacing.xxl, gap: spacing.sm, padding: spacing.lg},
+  question: {textAlign: 'center'},
+});

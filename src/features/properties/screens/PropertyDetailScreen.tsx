@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {loadPropertyDetail} from '../../../database/repositories/propertyDetailRepository';
+import {QueryScreen} from '../../../shared/components/layout/QueryScreen';
+import {useDatabaseQuery} from '../../../shared/hooks/useDatabaseQuery';
+import type {RouteProps} from '../../../shared/navigation/routes';
+import {PropertyDetailLayout} from '../components/PropertyDetailLayout';
+
+export function PropertyDetailScreen({route}: RouteProps<'PropertyDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const {propertyId} = route.params;
+  const query = useDatabaseQuery(['propertyDetail', propertyId], database =>
+    loadPropertyDetail(database, propertyId),
+  );
+  return (
+    <QueryScreen title={t('properties.detail.title')} query={query}>
+      {detail => <PropertyDetailLayout detail={detail} />}
+    </QueryScreen>
+  );
+}

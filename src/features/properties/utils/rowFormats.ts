@@ -1,0 +1,41 @@
+import type {TFunction} from 'i18next';
+import type {Language} from '../../../domain/codes';
+import type {LocalDate} from '../../../domain/dates';
+import type {VisitSummary} from '../../../domain/properties/propertyList';
+import type {RecordLocation} from '../../../domain/records';
+import {formatDate} from '../../../i18n/dateFormats';
+import {formatCoordinates} from '../../../i18n/numberFormats';
+import {joinDetails} from '../../../shared/utils/text';
+
+/** Returns the time of a visit made `today`, and otherwise its date, with the year if it differs. */
+export function formatVisitTime(
+  {date, entryTime}: VisitSummary,
+  today: LocalDate,
+  language: Language,
+): string {
+  if (date === today) {
+    return entryTime;
+  }
+  const [currentYear] = today.split('-');
+  return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear', language);
+}
+
+export function formatAttempt(t: TFunction, attempt: VisitSummary, language: Language): string {
+  return joinDetails([
+    formatDate(attempt.date, 'shortWeekday', language),
+    attempt.entryTime,
+    t(`terms.visitResults.${attempt.result}`),
+  ]);
+}
+
+export function formatLocation(t: TFunction, location: RecordLocation, language: Language): string {
+  const {latitude, longitude, gpsAccuracyM, isLowAccuracy} = location;
+  if (latitude === null || longitude === null) {
+    return t('location.statuses.LOCATED');
+  }
+  return joinDetails([
+    formatCoordinates({latitude, longitude}, language),
+    gpsAccuracyM !== null && t('properties.list.accuracy', {metres: Math.ceil(gpsAccuracyM)}),
+    isLowAccuracy && t('properties.list.lowAccuracy'),
+  ]);
+}
