@@ -2,7 +2,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import type {BulletinKind} from '../codes';
 import type {VisitWithProperty, WorkDay} from '../records';
-import {listDistinctBlocks} from '../totals/listDistinctBlocks';
+import {listDistinctBlocks} from '../work-days/completedBlocks';
 
 export interface BulletinContent {
   workDay: WorkDay;

@@ -14,7 +14,7 @@ import {
   hasLarvicideApplied,
   isVisitPending,
 } from '../visits/visitMeasures';
-import {listDistinctBlocks} from './listDistinctBlocks';
+import {listDistinctBlocks} from '../work-days/completedBlocks';
 import {computeProductTotals, type ProductTotals} from './computeProductTotals';
 import {sumByCode} from './sumByCode';
 
@@ -31,6 +31,7 @@ export interface VisitTotals extends ProductTotals {
   adulticideVisitCount: number;
   treatedVisitCount: number;
   sampleCount: number;
+  sampleCountByCategory: Record<DepositCategory, number>;
   tubeCount: number;
   inspectedDepositCount: number;
   inspectedDepositCountByCategory: Record<DepositCategory, number>;
@@ -60,6 +61,7 @@ export function computeVisitTotals(visits: readonly VisitWithProperty[]): VisitT
       visit => hasLarvicideApplied(visit) || hasAdulticideApplied(visit),
     ).length,
     sampleCount: samples.length,
+    sampleCountByCategory: sumByCode(DEPOSIT_CATEGORIES, samples, sample => sample.depositCategory),
     tubeCount: countTubes(samples),
     inspectedDepositCount: sumBy(visits, countInspectedDeposits),
     inspectedDepositCountByCategory: sumByCode(

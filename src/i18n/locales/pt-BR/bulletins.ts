@@ -2,6 +2,7 @@ import type {Translations} from '../en';
 
 export const bulletins: Translations['bulletins'] = {
   title: 'Boletins',
+  cardTitle: 'Boletim',
   kinds: {FAD01: 'FAD-01', LIRAA: 'LIRAa'},
   generate: 'Gerar PDF do {{kind}}',
   sheetCount_one: '{{count}} folha',
@@ -13,23 +14,28 @@ export const bulletins: Translations['bulletins'] = {
   },
   outdatedHint: 'Este dia mudou depois que o PDF foi gerado. Gere de novo e entregue.',
   dateRange: '{{startDate}} a {{endDate}}',
+  allAgents: 'Todos os agentes',
+  outdatedFilter: 'Desatualizados · {{outdatedCount}}',
   weeklySummary: {
     title: 'Resumo semanal',
     label: 'Resumo semanal, semana {{weekNumber}}',
-    allAgents: 'Todos os agentes',
-    workDayCount_one: '{{count}} dia de trabalho',
-    workDayCount_other: '{{count}} dias de trabalho',
+    busy: 'Gerando…',
+    prompt: 'Semana {{weekNumber}} · escolha quem entra no FAD-07',
   },
   empty: {
     title: 'Nenhum boletim ainda',
     message: 'Cada dia de trabalho vira um boletim, já preenchido e somado com as suas visitas.',
     action: 'Iniciar dia de trabalho',
   },
+  noMatch: {
+    title: 'Nenhum boletim encontrado',
+    message: 'Não sobrou nenhum boletim com estes filtros.',
+    action: 'Ver todos os boletins',
+  },
   errors: {
     title: 'Não foi possível gerar o PDF',
     timeout: 'O PDF demorou demais e nada foi alterado. Tente de novo.',
     pageCount: 'O PDF saiu com o número errado de páginas e foi descartado. Tente de novo.',
-    shareTitle: 'Não foi possível compartilhar o PDF',
     share: 'O PDF foi gerado, mas o compartilhamento não abriu. Tente de novo.',
     noReadings: 'Não há leituras de ovitrampas na semana {{weekNumber}}. Escolha outra semana.',
   },
