@@ -1,14 +1,21 @@
+import type {SelectQueryBuilder} from 'kysely';
 import {computeContentHash, type BulletinContent} from '../../domain/bulletins/bulletinContent';
-import type {BulletinState} from '../../domain/bulletins/bulletinState';
-import type {Bulletin} from '../../domain/records';
+import {listBulletinKinds, type BulletinState} from '../../domain/bulletins/bulletinState';
+import type {Bulletin, WorkDay} from '../../domain/records';
 import {getRequired, groupBy, splitIntoBatches} from '../../shared/utils/collections';
 import {normalizeText} from '../../shared/utils/text';
 import {selectValues} from '../expressions';
 import {findWorkDayVisits} from '../records/visitRecords';
 import {findWorkDaysByIds} from '../records/workDayRecords';
-import type {BulletinRow, Database} from '../tables';
+import type {BulletinRow, Database, Tables} from '../tables';
 import {runInTransaction} from '../transactions';
 import {findSettings} from './settingsRepository';
+
+type BulletinQuery = SelectQueryBuilder<
+  Tables,
+  'bulletins' | 'workDays',
+  BulletinRow & Pick<WorkDay, 'activity'>
+>;
 
 /** Bounds the time for which one hash refresh holds the connection. */
 const BULLETINS_PER_REFRESH = 10;
@@ -71,12 +78,24 @@ function cacheCurrentHashes(
   });
 }
 
+function selectBulletins(database: Database): BulletinQuery {
+  // A cross join fixes the join order, so that only the matching bulletins look up a work day.
+  return database
+    .selectFrom('bulletins')
+    .crossJoin('workDays')
+    .selectAll('bulletins')
+    .select('workDays.activity')
+    .whereRef('workDays.id', '=', 'bulletins.workDayId')
+    .where('workDays.deletedAt', 'is', null);
+}
+
 /** Computes each `currentContentHash` that a trigger has cleared, then compares the hashes. */
-async function resolveStates(
-  database: Database,
-  rows: readonly BulletinRow[],
-): Promise<BulletinState[]> {
-  const resolvedRows = rows.filter(row => row.currentContentHash !== null);
+async function loadStates(database: Database, query: BulletinQuery): Promise<BulletinState[]> {
+  // A LIRAa bulletin has no state while its work day has another activity.
+  const rows = (await query.execute()).filter(row =>
+    listBulletinKinds(row.activity).includes(row.kind),
+  );
+  const resolvedRows: BulletinRow[] = rows.filter(row => row.currentContentHash !== null);
   const staleRows = rows.filter(row => row.currentContentHash === null);
   for (const batch of splitIntoBatches(staleRows, BULLETINS_PER_REFRESH)) {
     // A full disk rejects the cache write, and must not make the read fail.
@@ -85,40 +104,39 @@ async function resolveStates(
     );
     resolvedRows.push(...refreshedRows);
   }
-  return resolvedRows.map(({contentHash, currentContentHash, ...bulletin}) => ({
-    ...bulletin,
+  return resolvedRows.map(({workDayId, kind, generatedAt, contentHash, currentContentHash}) => ({
+    workDayId,
+    kind,
+    generatedAt,
     isOutdated: contentHash !== currentContentHash,
   }));
 }
 
 /** Returns the state of each bulletin that was generated for the work days. */
-export async function findBulletinStates(
+export function findBulletinStates(
   database: Database,
   workDayIds: readonly string[],
 ): Promise<BulletinState[]> {
-  const rows = await database
-    .selectFrom('bulletins')
-    .selectAll()
-    .where('workDayId', 'in', selectValues(workDayIds))
-    .execute();
-  return resolveStates(database, rows);
+  const query = selectBulletins(database).where('workDayId', 'in', selectValues(workDayIds));
+  return loadStates(database, query);
 }
 
-/** Counts over the work days of `agentName`. */
+/** A null `agentName` selects the work days of every agent. */
+export async function listOutdatedBulletins(
+  database: Database,
+  agentName: string | null,
+): Promise<BulletinState[]> {
+  let query = selectBulletins(database).whereRef('currentContentHash', 'is not', 'contentHash');
+  if (agentName !== null) {
+    query = query.where('workDays.agentKey', '=', normalizeText(agentName));
+  }
+  const states = await loadStates(database, query);
+  return states.filter(state => state.isOutdated);
+}
+
 export async function countOutdatedBulletins(
   database: Database,
-  agentName: string,
+  agentName: string | null,
 ): Promise<number> {
-  const candidateRows = await database
-    .selectFrom('bulletins')
-    // A cross join fixes the join order, so that only the candidates look up their work day.
-    .crossJoin('workDays')
-    .selectAll('bulletins')
-    .whereRef('currentContentHash', 'is not', 'contentHash')
-    .whereRef('workDays.id', '=', 'bulletins.workDayId')
-    .where('workDays.agentKey', '=', normalizeText(agentName))
-    .where('workDays.deletedAt', 'is', null)
-    .execute();
-  const states = await resolveStates(database, candidateRows);
-  return states.filter(state => state.isOutdated).length;
+  return (await listOutdatedBulletins(database, agentName)).length;
 }

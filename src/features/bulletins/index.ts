@@ -1,3 +1,6 @@
 import type {ScreenRegistry} from '../../shared/navigation/routes';
+import {BulletinsScreen} from './screens/BulletinsScreen';
 
-export const bulletinScreens: ScreenRegistry = {};
+export const bulletinScreens: ScreenRegistry = {Bulletins: BulletinsScreen};
+export {WorkDayBulletins} from './components/WorkDayBulletins';
+export {useOvitrapSheet} from './hooks/useOvitrapSheet';
