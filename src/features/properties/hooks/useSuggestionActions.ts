@@ -39,7 +39,7 @@ export function useSuggestionActions(
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {showToast} = useFeedback();
-  const showSavedVisitToast = useSavedVisitToast();
+  const {showSavedVisitToast} = useSavedVisitToast();
 
   const recordAction = useDatabaseMutation(
     async (database, request: QuickVisitRequest, now) => {
