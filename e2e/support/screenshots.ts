@@ -3,6 +3,7 @@ import type {TFunction} from 'i18next';
 import path from 'node:path';
 import {LANGUAGES} from '../../src/domain/codes';
 import {createTranslator} from '../../src/i18n/translation';
+import {typography} from '../../src/theme';
 import {test} from './fixtures';
 import type {Preview} from './Preview';
 
@@ -13,12 +14,24 @@ const OTHER_VIEWPORTS = [
   {width: 412, height: 915},
 ];
 
+const LARGE_FONT_SCALE = 1.3;
+
+/** Imitates the system font setting, which the browser lacks. Icons keep their size, as on a phone. */
+const LARGE_FONT_CSS = Object.values(typography)
+  .map(
+    ({fontSize, lineHeight}) => `[style*="font-size: ${fontSize}px"]:not([style*="Ionicons"]) {
+      font-size: ${fontSize * LARGE_FONT_SCALE}px !important;
+      line-height: ${lineHeight * LARGE_FONT_SCALE}px !important;
+    }`,
+  )
+  .join('\n');
+
 export interface ScreenshotContext {
   preview: Preview;
   t: TFunction;
   /** Saves `build/screenshots/<language>/<name>.png`. Wait for the state's content first. */
   captureState(name: string): Promise<void>;
-  /** Also saves `<name>-320.png` and `<name>-412.png`, for a main screen. */
+  /** Also saves `<name>-320.png`, `<name>-412.png` and `<name>-large-font.png`, for a main screen. */
   captureAllWidths(name: string): Promise<void>;
 }
 
@@ -54,6 +67,9 @@ export function defineScreenshots(
             await captureState(`${name}-${viewport.width}`);
           }
           await page.setViewportSize(STANDARD_VIEWPORT);
+          const largeFontStyle = await page.addStyleTag({content: LARGE_FONT_CSS});
+          await captureState(`${name}-large-font`);
+          await largeFontStyle.evaluate(element => element.remove());
           await captureState(name);
         }
 

@@ -26,6 +26,8 @@ interface TextFieldProps extends Pick<
   /** The field that the return key focuses. Without one, the key closes the keyboard. */
   nextFieldName?: string;
   isDisabled?: boolean;
+  /** For a narrow field whose parent shows the error text at full width. */
+  isErrorTextHidden?: boolean;
 }
 
 export function TextField({
@@ -36,6 +38,7 @@ export function TextField({
   suggestions,
   nextFieldName,
   isDisabled = false,
+  isErrorTextHidden = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const {setFocus} = useFormContext();
@@ -53,7 +56,11 @@ export function TextField({
   }
 
   return (
-    <LabeledField ref={field.containerRef} label={label} errorText={field.errorText}>
+    <LabeledField
+      ref={field.containerRef}
+      label={label}
+      errorText={isErrorTextHidden ? undefined : field.errorText}
+    >
       <View
         style={[
           inputStyles.box,
