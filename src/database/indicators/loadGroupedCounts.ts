@@ -26,6 +26,7 @@ function countVisits(visits: KeyedVisitQuery): CountQuery {
     sql<number>`sum(${IS_SURVEY})`.as('surveyVisitCount'),
     sql<LocalDate>`min(date)`.as('firstVisitDate'),
     sql<LocalDate>`max(date)`.as('lastVisitDate'),
+    sql<number>`count(distinct date)`.as('dayCount'),
   ]);
 }
 

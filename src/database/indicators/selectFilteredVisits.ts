@@ -5,16 +5,25 @@ import type {Database, Tables} from '../tables';
 
 export type VisitQuery<Row = object> = SelectQueryBuilder<Tables, 'workDays' | 'visits', Row>;
 
+function selectPropertyIds(
+  database: Database,
+  neighbourhood: string,
+): SelectQueryBuilder<Tables, 'properties', {id: string}> {
+  return database
+    .selectFrom('properties')
+    .select('id')
+    .where('neighbourhoodKey', '=', normalizeText(neighbourhood));
+}
+
 /**
- * Starts a query on the live visits that match `filter`, each joined to its work day.
+ * Joins the work days that match `filter` to their visits, tombstones included.
  * SQLite keeps the table order of a cross join, so it tests each work day once, not once per visit.
  */
-export function selectFilteredVisits(database: Database, filter: VisitFilter): VisitQuery {
+function selectWorkDayVisits(database: Database, filter: VisitFilter): VisitQuery {
   let query = database
     .selectFrom('workDays')
     .crossJoin('visits')
-    .whereRef('visits.workDayId', '=', 'workDays.id')
-    .where('visits.deletedAt', 'is', null);
+    .whereRef('visits.workDayId', '=', 'workDays.id');
   if (filter.startDate) {
     query = query.where('workDays.date', '>=', filter.startDate);
   }
@@ -32,13 +41,28 @@ export function selectFilteredVisits(database: Database, filter: VisitFilter): V
   if (filter.agentName) {
     query = query.where('workDays.agentKey', '=', normalizeText(filter.agentName));
   }
-  if (filter.neighbourhood) {
-    const propertyIds = database
-      .selectFrom('properties')
-      .select('id')
-      .where('deletedAt', 'is', null)
-      .where('neighbourhoodKey', '=', normalizeText(filter.neighbourhood));
-    query = query.where('visits.propertyId', 'in', propertyIds);
-  }
   return query;
+}
+
+/** Starts a query on the live visits that match `filter`. */
+export function selectFilteredVisits(database: Database, filter: VisitFilter): VisitQuery {
+  const query = selectWorkDayVisits(database, filter).where('visits.deletedAt', 'is', null);
+  if (!filter.neighbourhood) {
+    return query;
+  }
+  // The property of a live visit is live, and only live properties are indexed by neighbourhood.
+  const propertyIds = selectPropertyIds(database, filter.neighbourhood).where(
+    'deletedAt',
+    'is',
+    null,
+  );
+  return query.where('visits.propertyId', 'in', propertyIds);
+}
+
+/** Starts a query on the deleted visits that match `filter`. */
+export function selectDeletedVisits(database: Database, filter: VisitFilter): VisitQuery {
+  const query = selectWorkDayVisits(database, filter).where('visits.deletedAt', 'is not', null);
+  return filter.neighbourhood
+    ? query.where('visits.propertyId', 'in', selectPropertyIds(database, filter.neighbourhood))
+    : query;
 }

@@ -7,6 +7,8 @@ export interface IndicatorCounts {
   refusedVisitCount: number;
   firstVisitDate: LocalDate | null;
   lastVisitDate: LocalDate | null;
+  /** The dates that have a visit. */
+  dayCount: number;
   inspectedPropertyCount: number;
   positivePropertyCount: number;
   /** The three `survey…` counts cover SURVEY_ACTIVITIES only. */
@@ -35,6 +37,7 @@ export const EMPTY_INDICATOR_COUNTS: IndicatorCounts = {
   refusedVisitCount: 0,
   firstVisitDate: null,
   lastVisitDate: null,
+  dayCount: 0,
   inspectedPropertyCount: 0,
   positivePropertyCount: 0,
   surveyVisitCount: 0,

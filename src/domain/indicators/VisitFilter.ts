@@ -2,6 +2,8 @@ import type {Activity} from '../codes';
 import type {LocalDate} from '../dates';
 import type {WorkDay} from '../records';
 
+export type Cycle = Pick<WorkDay, 'cycle' | 'cycleYear'>;
+
 /** An absent field does not restrict the visits. Both dates are inclusive. */
 export interface VisitFilter {
   startDate?: LocalDate;
@@ -9,6 +11,6 @@ export interface VisitFilter {
   /** The property's neighbourhood, not the work day's. */
   neighbourhood?: string;
   activity?: Activity;
-  cycle?: Pick<WorkDay, 'cycle' | 'cycleYear'>;
+  cycle?: Cycle;
   agentName?: string;
 }

@@ -1,6 +1,7 @@
 import type {Activity} from '../codes';
 
-export type RiskLevel = 'SATISFACTORY' | 'ALERT' | 'RISK';
+export const RISK_LEVELS = ['SATISFACTORY', 'ALERT', 'RISK'] as const;
+export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 /** Only these activities set the risk level: treatment days take no samples and would dilute it. */
 export const SURVEY_ACTIVITIES: readonly Activity[] = ['LI', 'LI_T', 'LIRAA'];
