@@ -1,1 +1,36 @@
-export const fileExport = {};
+export const fileExport = {
+  exportCsv: 'Export CSV',
+  exportXlsx: 'Export XLSX',
+  progress: {csv: 'Creating the CSV', xlsx: 'Creating the XLSX'},
+  exported_one: 'Spreadsheet exported',
+  exported_other: '{{count}} spreadsheets exported',
+  errorTitle: 'Not exported',
+  empty: {
+    visits: {
+      title: 'No visits to export',
+      message: 'No visit matches the current filters, so no file was created.',
+    },
+    readings: {title: 'No readings to export', message: 'Record or import a reading first.'},
+  },
+  worksheets: {
+    visits: 'Visits',
+    summary: 'Summary',
+    neighbourhood: 'By neighbourhood',
+    agent: 'By agent',
+    readings: 'Ovitraps',
+  },
+  summary: {
+    export: 'Export',
+    exportDate: 'Exported on',
+    firstVisitDate: 'First visit',
+    lastVisitDate: 'Last visit',
+    workbookCount: 'Files that these figures cover',
+    filters: 'Filters',
+    noLimit: 'Any date',
+    indicators: 'Indicators',
+    riskLevel: 'Risk level',
+    status: 'Status of the indices',
+    provisional: 'Provisional',
+    final: 'Final',
+  },
+};

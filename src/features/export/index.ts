@@ -1,0 +1,2 @@
+export {VisitExportButtons} from './components/VisitExportButtons';
+export {useReadingExport} from './hooks/useReadingExport';
