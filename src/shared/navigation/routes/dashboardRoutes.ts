@@ -1,1 +1,3 @@
-export type DashboardRoutes = {Dashboard: undefined};
+import type {VisitFilter} from '../../../domain/indicators/VisitFilter';
+
+export type DashboardRoutes = {Dashboard: undefined; PositiveProperties: {filter: VisitFilter}};

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getRatedIndex, type NamedIndicators} from '../../../../domain/indicators/breakdowns';
+import {formatPercentage} from '../../../../i18n/numberFormats';
+import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
+import {Touchable} from '../../../../shared/components/ui/Touchable';
+import {useLanguage} from '../../../../shared/hooks/useLanguage';
+import {getRiskTone} from '../../utils/riskAppearances';
+import {BarFigure} from '../BarFigure';
+import {ExpandableRows} from '../ExpandableRows';
+import {Footnote} from '../Footnote';
+import {RiskPill} from '../indices/RiskPill';
+
+interface NeighbourhoodRankingCardProps {
+  neighbourhoods: readonly NamedIndicators[];
+  hasMixedActivities: boolean;
+  onSelect(neighbourhood: string): void;
+}
+
+export function NeighbourhoodRankingCard({
+  neighbourhoods,
+  hasMixedActivities,
+  onSelect,
+}: NeighbourhoodRankingCardProps): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const maxIndex = Math.max(...neighbourhoods.map(area => getRatedIndex(area).value ?? 0));
+
+  function renderRow(area: NamedIndicators): ReactElement {
+    const {value, positiveCount, inspectedCount} = getRatedIndex(area);
+    return (
+      <Touchable
+        key={area.name}
+        accessibilityHint={t('dashboard.filters.hint')}
+        onPress={() => onSelect(area.name)}
+      >
+        <BarFigure
+          title={area.name}
+          valueText={formatPercentage(value, language)}
+          segments={[{value: value ?? 0, tone: getRiskTone(area.riskLevel)}]}
+          total={maxIndex}
+          detail={t('dashboard.ranking.detail', {positiveCount, count: inspectedCount})}
+          pill={value !== null && <RiskPill riskLevel={area.riskLevel} />}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <SurfaceCard title={t('dashboard.ranking.title')}>
+      <ExpandableRows items={neighbourhoods} renderRow={renderRow} />
+      {hasMixedActivities && <Footnote>{t('dashboard.risk.surveysOnly')}</Footnote>}
+    </SurfaceCard>
+  );
+}
