@@ -1,0 +1,112 @@
+import {buildSample, TEST_NOW} from '../../test/factories';
+import {
+  buildSource,
+  buildVisitRecords,
+  buildVisitRowSource,
+  importSources,
+  readAllRecords,
+} from '../../test/mergeSupport';
+import {openTestDatabase} from '../../test/testDatabase';
+
+async function readSamples(database) {
+  return (await readAllRecords(database)).visits.flatMap(visit => visit.samples);
+}
+
+function buildTubes(...results) {
+  return results.map((isPositive, index) => buildSample({tubeStart: index + 1, isPositive}));
+}
+
+describe('lab results in files with ids', () => {
+  const sample = buildSample({tubeStart: 7});
+  const {visit, records} = buildVisitRecords({samples: [sample]});
+
+  function withSample(changes, updatedAt = visit.updatedAt) {
+    return {...records, visits: [{...visit, updatedAt, samples: [{...sample, ...changes}]}]};
+  }
+
+  it("keeps the supervisor's result when the agent later corrects the tube number", async () => {
+    const database = await openTestDatabase(
+      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+    );
+
+    await importSources(
+      database,
+      buildSource(withSample({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1)),
+    );
+
+    expect(await readSamples(database)).toMatchObject([{tubeStart: 8, isPositive: true}]);
+  });
+
+  it('takes a result from an older version of the visit', async () => {
+    const database = await openTestDatabase(withSample({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1));
+
+    await importSources(
+      database,
+      buildSource(withSample({isPositive: true, resultUpdatedAt: TEST_NOW})),
+    );
+
+    expect(await readSamples(database)).toMatchObject([{tubeStart: 8, isPositive: true}]);
+  });
+
+  it('clears a result that was cleared later', async () => {
+    const database = await openTestDatabase(
+      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+    );
+
+    await importSources(database, buildSource(withSample({resultUpdatedAt: TEST_NOW + 1})));
+
+    expect(await readSamples(database)).toMatchObject([{isPositive: null}]);
+  });
+
+  it('counts a visit that gains only a result as updated', async () => {
+    const database = await openTestDatabase(records);
+    const source = buildSource(withSample({isPositive: false, resultUpdatedAt: TEST_NOW}));
+
+    const plan = await importSources(database, source);
+
+    expect(plan).toMatchObject({counts: {visits: {updatedCount: 1}}, notices: []});
+  });
+});
+
+describe('lab results in rows without ids', () => {
+  it.each([
+    ['fills a visit that has no result', [null, null], [true, false]],
+    ['adds no second positive to a visit that has one', [null, true], [null, true]],
+    ['leaves entered results as they are', [false, false], [false, false]],
+  ])('%s', async (_title, localResults, expectedResults) => {
+    const {records} = buildVisitRecords({samples: buildTubes(...localResults)});
+    const database = await openTestDatabase(records);
+
+    await importSources(database, buildVisitRowSource({samples: buildTubes(true, false)}));
+
+    const samples = await readSamples(database);
+    expect(samples.map(sample => sample.isPositive)).toEqual(expectedResults);
+  });
+
+  it('applies no result of other tubes', async () => {
+    const {records} = buildVisitRecords({samples: [buildSample({tubeStart: 9})]});
+    const database = await openTestDatabase(records);
+
+    await importSources(database, buildVisitRowSource({samples: buildTubes(true)}));
+
+    expect(await readSamples(database)).toMatchObject([{tubeStart: 9, isPositive: null}]);
+  });
+
+  it("moves a result entered on an imported row to the agent's own sample", async () => {
+    const database = await openTestDatabase();
+    await importSources(database, buildVisitRowSource({samples: buildTubes(null, null)}));
+    await database
+      .updateTable('samples')
+      .set({isPositive: 1, resultUpdatedAt: TEST_NOW})
+      .where('tubeStart', '=', 2)
+      .execute();
+    const {visit, records} = buildVisitRecords({samples: buildTubes(null, null)});
+
+    await importSources(database, buildSource(records));
+
+    expect(await readSamples(database)).toMatchObject([
+      {id: visit.samples[0].id, isPositive: null},
+      {id: visit.samples[1].id, isPositive: true},
+    ]);
+  });
+});

@@ -1,0 +1,98 @@
+import {upsertRecordSet} from '../../src/database/records/upsertRecordSet';
+import {buildProperty, buildSample, buildVisit, buildWorkDay, TEST_NOW} from '../../test/factories';
+import {
+  buildPropertyListSource,
+  buildSource,
+  buildVisitRecords,
+  buildVisitRowSource,
+  countLiveRecords,
+  importSources,
+  readAllRecords,
+} from '../../test/mergeSupport';
+import {openTestDatabase} from '../../test/testDatabase';
+
+const samples = [buildSample()];
+const {property, visit, records} = buildVisitRecords({samples});
+
+async function openDatabaseWithRows(rowSource = buildVisitRowSource({samples})) {
+  const database = await openTestDatabase();
+  await importSources(database, rowSource);
+  return database;
+}
+
+describe("a CSV without ids, then the same agent's backup", () => {
+  it("leaves only the backup's records", async () => {
+    const database = await openDatabaseWithRows();
+
+    await importSources(database, buildSource(records));
+
+    expect(await readAllRecords(database)).toMatchObject(records);
+  });
+
+  it('counts the replaced visit as updated', async () => {
+    const database = await openDatabaseWithRows();
+
+    const plan = await importSources(database, buildSource(records));
+
+    expect(plan.counts.visits).toMatchObject({newCount: 0, updatedCount: 1});
+  });
+
+  it("moves a row of another day to the agent's property", async () => {
+    const database = await openDatabaseWithRows(buildVisitRowSource({}, {date: '2027-01-05'}));
+
+    await importSources(database, buildSource(records));
+
+    expect(await readAllRecords(database)).toMatchObject({
+      properties: [property],
+      visits: [{propertyId: property.id}, {propertyId: property.id}],
+    });
+  });
+
+  it("keeps a later correction of the row, under the agent's ids", async () => {
+    const database = await openDatabaseWithRows();
+    const [row] = (await readAllRecords(database)).visits;
+    await upsertRecordSet(database, {
+      visits: [{...row, visitType: 'RECOVERY', updatedAt: TEST_NOW}],
+    });
+
+    await importSources(database, buildSource(records));
+
+    const {visits} = await readAllRecords(database);
+    expect(visits).toEqual([{...visit, visitType: 'RECOVERY', updatedAt: TEST_NOW}]);
+  });
+
+  it('does not get the rows back from an earlier backup of this phone', async () => {
+    const database = await openDatabaseWithRows();
+    const earlierBackup = buildSource(await readAllRecords(database));
+    await importSources(database, buildSource(records));
+
+    await importSources(database, earlierBackup);
+
+    expect(await readAllRecords(database)).toMatchObject(records);
+  });
+});
+
+describe('a listed property and a registered one with the same address', () => {
+  it('stay apart when one phone holds both', async () => {
+    const list = buildPropertyListSource([{number: 's/n'}]);
+    const database = await openDatabaseWithRows(list);
+    const properties = [...list.recordsWithoutIds.properties, buildProperty({number: 's/n'})];
+
+    await importSources(database, buildSource({properties}));
+
+    expect(await countLiveRecords(database)).toMatchObject({properties: 2});
+  });
+
+  it('are listed as a repeated address once each has been visited', async () => {
+    const list = buildPropertyListSource([{}]);
+    const database = await openDatabaseWithRows(list);
+    const workDay = buildWorkDay({agentName: 'Carla Reis'});
+    const propertyId = list.recordsWithoutIds.properties[0].id;
+    const visits = [buildVisit({propertyId, workDayId: workDay.id})];
+    await upsertRecordSet(database, {workDays: [workDay], visits});
+
+    const plan = await importSources(database, buildSource(records));
+
+    expect(plan.notices).toMatchObject([{kind: 'DUPLICATE_ADDRESS', recordId: property.id}]);
+  });
+});

@@ -1,0 +1,99 @@
+import {buildOvitrap, buildOvitrapReading, buildProperty, TEST_NOW} from '../../test/factories';
+import {
+  buildSource,
+  buildVisitRecords,
+  buildVisitRowSource,
+  countLiveRecords,
+  importSources,
+} from '../../test/mergeSupport';
+import {openTestDatabase} from '../../test/testDatabase';
+
+function toTombstone(record) {
+  return {...record, deletedAt: TEST_NOW, updatedAt: TEST_NOW};
+}
+
+const {property, workDay, visit, records} = buildVisitRecords();
+const recordsWithDeletedVisit = {...records, visits: [toTombstone(visit)]};
+
+describe('a deleted visit', () => {
+  it('stays deleted when its tombstone arrives before the visit', async () => {
+    const database = await openTestDatabase();
+    await importSources(database, buildSource(recordsWithDeletedVisit));
+
+    await importSources(database, buildSource(records));
+
+    expect(await countLiveRecords(database)).toMatchObject({visits: 0});
+  });
+
+  it('returns with an edit that is later than the deletion', async () => {
+    const database = await openTestDatabase(recordsWithDeletedVisit);
+    const visits = [{...visit, updatedAt: TEST_NOW + 1}];
+
+    await importSources(database, buildSource({...records, visits}));
+
+    expect(await countLiveRecords(database)).toMatchObject({visits: 1});
+  });
+
+  it('does not return with a row without ids', async () => {
+    const database = await openTestDatabase(recordsWithDeletedVisit);
+
+    await importSources(database, buildVisitRowSource());
+
+    expect(await countLiveRecords(database)).toMatchObject({visits: 0});
+  });
+
+  it('also deletes the copy that a row without ids made', async () => {
+    const database = await openTestDatabase();
+    await importSources(database, buildVisitRowSource());
+
+    await importSources(database, buildSource(recordsWithDeletedVisit));
+
+    expect(await countLiveRecords(database)).toMatchObject({visits: 0});
+  });
+});
+
+describe('a deleted parent', () => {
+  it.each([
+    ['properties', property],
+    ['workDays', workDay],
+  ])('in %s stays while a visit on this phone uses it', async (tableName, parent) => {
+    const database = await openTestDatabase(records);
+
+    const plan = await importSources(database, buildSource({[tableName]: [toTombstone(parent)]}));
+
+    expect(await countLiveRecords(database)).toMatchObject({[tableName]: 1});
+    expect(plan.notices).toEqual([{kind: 'KEPT_FOR_DEPENDENTS', tableName, recordId: parent.id}]);
+  });
+
+  it('is deleted when the same file deletes its visits', async () => {
+    const database = await openTestDatabase(records);
+    const properties = [toTombstone(property)];
+
+    await importSources(database, buildSource({...recordsWithDeletedVisit, properties}));
+
+    expect(await countLiveRecords(database)).toMatchObject({properties: 0});
+  });
+
+  it('returns when a file brings a visit to it', async () => {
+    const database = await openTestDatabase({properties: [toTombstone(property)]});
+
+    await importSources(database, buildSource(records));
+
+    expect(await countLiveRecords(database)).toMatchObject({properties: 1, visits: 1});
+  });
+
+  it('stays for an ovitrap that itself stays for a reading', async () => {
+    const trapProperty = buildProperty();
+    const ovitrap = buildOvitrap({propertyId: trapProperty.id});
+    const database = await openTestDatabase({
+      properties: [trapProperty],
+      ovitraps: [ovitrap],
+      ovitrapReadings: [buildOvitrapReading({ovitrapId: ovitrap.id})],
+    });
+    const tombstones = {properties: [toTombstone(trapProperty)], ovitraps: [toTombstone(ovitrap)]};
+
+    await importSources(database, buildSource(tombstones));
+
+    expect(await countLiveRecords(database)).toMatchObject({properties: 1, ovitraps: 1});
+  });
+});
