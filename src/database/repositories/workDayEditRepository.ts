@@ -1,13 +1,18 @@
 import type {Timestamp} from '../../domain/dates';
 import type {WorkDay} from '../../domain/records';
+import {combineHeaders} from '../../domain/work-days/combineHeaders';
 import {getWorkDayKey} from '../../domain/work-days/workDayKey';
 import {workDaySchema, type WorkDayFormValues} from '../../domain/work-days/workDaySchema';
+import {UserFacingError} from '../../shared/utils/errors';
+import {findWorkDayVisits} from '../records/visitRecords';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 import {getSettings} from './settingsRepository';
+import {moveVisit} from './visitRepository';
 import {
   findWorkDayByKey,
   getWorkDay,
+  openWorkDay,
   saveWorkDayChanges,
   setCurrentWorkDay,
 } from './workDayRepository';
@@ -39,5 +44,60 @@ export function updateWorkDay(
       await setCurrentWorkDay(transaction, editedWorkDay);
     }
     return {conflictingWorkDay: null};
+  });
+}
+
+export function deleteWorkDay(
+  database: Database,
+  workDayId: string,
+  now: Timestamp,
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const workDay = await getWorkDay(transaction, workDayId);
+    const visits = await findWorkDayVisits(transaction, [workDayId]);
+    if (visits.length > 0) {
+      throw new UserFacingError(`workDayId "${workDayId}" has ${visits.length} live visits`, {
+        key: 'workDays.errors.hasVisits',
+      });
+    }
+    await saveWorkDayChanges(transaction, workDay, {deletedAt: now}, now);
+  });
+}
+
+/**
+ * Moves the visits and completed blocks of the edited work day to `targetWorkDayId`, then deletes
+ * it. Nothing changes when one visit cannot move, as with a tube number that both days use.
+ */
+export function joinWorkDays(
+  database: Database,
+  {workDayId, values, targetWorkDayId}: WorkDayEdit & {targetWorkDayId: string},
+  now: Timestamp,
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const source = {...(await getWorkDay(transaction, workDayId)), ...workDaySchema.parse(values)};
+    const target = await getWorkDay(transaction, targetWorkDayId);
+    for (const visit of await findWorkDayVisits(transaction, [workDayId])) {
+      await moveVisit(transaction, {visitId: visit.id, workDayId: targetWorkDayId}, now);
+    }
+    await saveWorkDayChanges(transaction, target, combineHeaders(target, source), now);
+    await deleteWorkDay(transaction, workDayId, now);
+    if (workDayId === (await getSettings(transaction)).lastOpenedWorkDayId) {
+      await setCurrentWorkDay(transaction, target);
+    }
+  });
+}
+
+/** Opens a work day and, when `movedVisitId` is given, moves that visit to it. */
+export function openWorkDayWithVisit(
+  database: Database,
+  {values, movedVisitId}: {values: WorkDayFormValues; movedVisitId?: string},
+  now: Timestamp,
+): Promise<WorkDay> {
+  return runInTransaction(database, async transaction => {
+    const workDay = await openWorkDay(transaction, values, now);
+    if (movedVisitId) {
+      await moveVisit(transaction, {visitId: movedVisitId, workDayId: workDay.id}, now);
+    }
+    return workDay;
   });
 }

@@ -5,8 +5,10 @@ import {
   type WorkDayHistory,
 } from '../../domain/work-days/workDayPrefill';
 import type {WorkDayFormValues} from '../../domain/work-days/workDaySchema';
+import {normalizeText} from '../../shared/utils/text';
 import {toWorkDay} from '../records/workDayRecords';
 import type {Database} from '../tables';
+import {listNeighbourhoods} from './propertyRepository';
 import {getSettings} from './settingsRepository';
 import {findLatestWorkDay, getWorkDay, selectLiveWorkDays} from './workDayRepository';
 
@@ -29,6 +31,18 @@ async function loadWorkDayHistory(database: Database, today: LocalDate): Promise
   };
 }
 
+/** Returns the neighbourhoods that were worked, the latest first, then those that were not. */
+async function listNeighbourhoodSuggestions(
+  database: Database,
+  {latestWorkDaysByNeighbourhood}: WorkDayHistory,
+): Promise<string[]> {
+  const registeredNames = await listNeighbourhoods(database);
+  return [
+    ...Array.from(latestWorkDaysByNeighbourhood.values(), workDay => workDay.neighbourhood),
+    ...registeredNames.filter(name => !latestWorkDaysByNeighbourhood.has(normalizeText(name))),
+  ];
+}
+
 /** Loads the values of the work day with `workDayId`, or the prefilled values of a new one. */
 export async function loadWorkDayForm(
   database: Database,
@@ -37,12 +51,9 @@ export async function loadWorkDayForm(
 ): Promise<WorkDayFormData> {
   const {defaultCycle} = await getSettings(database);
   const history = await loadWorkDayHistory(database, today);
-  const workedNeighbourhoods = [...history.latestWorkDaysByNeighbourhood.values()].map(
-    workDay => workDay.neighbourhood,
-  );
   return {
     history,
-    neighbourhoods: workedNeighbourhoods,
+    neighbourhoods: await listNeighbourhoodSuggestions(database, history),
     initialValues: workDayId
       ? toWorkDayFormValues(await getWorkDay(database, workDayId))
       : prefillWorkDay(history, today, defaultCycle, neighbourhood),

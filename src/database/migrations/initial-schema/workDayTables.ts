@@ -23,5 +23,5 @@ export const WORK_DAY_STATEMENTS = [
   ) strict, without rowid`,
   'create index workDaysByDate on workDays (date, agentKey)',
   'create index workDaysByAgent on workDays (agentKey, date)',
-  'create index workDaysByCycle on workDays (cycleYear, cycle, activity)',
+  'create index workDaysByCycle on workDays (cycleYear, cycle, agentKey, activity)',
 ];

@@ -1,5 +1,5 @@
+import {openWorkDayWithVisit} from '../../../database/repositories/workDayEditRepository';
 import type {WorkDayFormData} from '../../../database/repositories/workDayFormRepository';
-import {openWorkDay} from '../../../database/repositories/workDayRepository';
 import {toLocalDate} from '../../../domain/dates';
 import {workDaySchema, type WorkDayFormValues} from '../../../domain/work-days/workDaySchema';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
@@ -20,7 +20,8 @@ export function useNewWorkDayForm(
   const {disableGuard} = useDiscardGuard(form.formState.isDirty);
   useWorkDayPrefill(form, history);
 
-  const openAction = useDatabaseMutation(openWorkDay, {
+  const movedVisitId = 'movedVisitId' in destination ? destination.movedVisitId : undefined;
+  const openAction = useDatabaseMutation(openWorkDayWithVisit, {
     onSuccess: ({id: workDayId, date}) => {
       // Properties adds visits to today's work day only, so another date opens its own screen.
       const isToday = date === toLocalDate(clock.getTimestamp());
@@ -36,7 +37,7 @@ export function useNewWorkDayForm(
   });
   return {
     form,
-    submitForm: form.handleSubmit(openAction.runAction),
+    submitForm: form.handleSubmit(values => openAction.runAction({values, movedVisitId})),
     isSaving: openAction.isRunning,
   };
 }
