@@ -1,45 +1,45 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Hero} from '../../../shared/components/layout/Hero';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Screen} from '../../../shared/components/layout/Screen';
-import {ScrollContent} from '../../../shared/components/layout/ScrollContent';
-import {AppText} from '../../../shared/components/ui/AppText';
-import {ListRow} from '../../../shared/components/ui/ListRow';
-import {RowGroup} from '../../../shared/components/ui/RowGroup';
-import {useSettings} from '../../../shared/hooks/useSettings';
-import type {RouteProps} from '../../../shared/navigation/routes';
-import {colors} from '../../../theme';
+import {ActionButton} from '../../../shared/components/ui/ActionButton';
+import {QueryContent} from '../../../shared/components/ui/QueryContent';
+import {spacing} from '../../../theme';
+import {BackupReminder} from '../../backup';
+import {HomeHero} from '../components/HomeHero';
+import {HomeLinks} from '../components/HomeLinks';
+import {TodayCard} from '../components/TodayCard';
+import {TodayCardSkeleton} from '../components/TodayCardSkeleton';
+import {useHomeScreen} from '../hooks/useHomeScreen';
 
-const LINKED_ROUTES = [
-  'Properties',
-  'Bulletins',
-  'Ovitraps',
-  'Dashboard',
-  'LabResults',
-  'Settings',
-] as const;
-
-export function HomeScreen({navigation}: RouteProps<'Home'>): ReactElement {
+/** The links never wait for a query, so Settings and its backup stay reachable when a read fails. */
+export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
-  const {agentName} = useSettings();
+  const {today, summaryQuery, reportFigures, startVisit} = useHomeScreen();
+  const {data: summary, error} = summaryQuery;
   return (
-    <Screen hasHero>
-      <Hero>
-        <AppText variant="title" color={colors.inverseText}>
-          {agentName}
-        </AppText>
-      </Hero>
-      <ScrollContent>
-        <RowGroup>
-          {LINKED_ROUTES.map(route => (
-            <ListRow
-              key={route}
-              title={t(`home.links.${route}`)}
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
-        </RowGroup>
-      </ScrollContent>
+    <Screen
+      hasHero
+      footer={<ActionButton label={t('home.newVisit')} icon="add" onPress={startVisit} />}
+    >
+      <ScrollView bounces={false}>
+        <HomeHero today={today} summary={summary} />
+        <View style={styles.cards}>
+          {summary || error ? (
+            <QueryContent query={summaryQuery}>
+              {loadedSummary => <TodayCard today={today} summary={loadedSummary} />}
+            </QueryContent>
+          ) : (
+            <TodayCardSkeleton />
+          )}
+          <BackupReminder />
+          <HomeLinks figures={{...summary, ...reportFigures}} />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: {gap: spacing.md, padding: spacing.lg},
+});

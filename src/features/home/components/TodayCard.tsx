@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {HomeSummary} from '../../../database/repositories/homeRepository';
+import {setCurrentWorkDay} from '../../../database/repositories/workDayRepository';
+import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
+import type {LocalDate} from '../../../domain/dates';
+import {ActionButton} from '../../../shared/components/ui/ActionButton';
+import {ListRow} from '../../../shared/components/ui/ListRow';
+import {RowGroup} from '../../../shared/components/ui/RowGroup';
+import {TonePill} from '../../../shared/components/ui/TonePill';
+import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
+import {useFeedback} from '../../../shared/hooks/useFeedback';
+import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
+import {joinDetails} from '../../../shared/utils/text';
+import {CurrentWorkDayRow} from './CurrentWorkDayRow';
+
+interface TodayCardProps {
+  today: LocalDate;
+  summary: HomeSummary;
+}
+
+export function TodayCard({today, summary}: TodayCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {showToast} = useFeedback();
+  const navigation = useAppNavigation();
+  const {currentWorkDay, otherWorkDays} = summary;
+
+  const switchAction = useDatabaseMutation(setCurrentWorkDay, {
+    onSuccess: (_result, {neighbourhood, activity}) => {
+      const name = joinDetails([neighbourhood, ACTIVITY_ABBREVIATIONS[activity]]);
+      showToast({kind: 'success', message: t('home.switched', {name})});
+    },
+  });
+
+  function openWorkDayForm(): void {
+    navigation.navigate('WorkDayForm', {next: {route: 'Properties'}});
+  }
+
+  function openCurrentWorkDay(): void {
+    if (currentWorkDay) {
+      navigation.navigate('WorkDayDetail', {workDayId: currentWorkDay.id});
+    } else {
+      openWorkDayForm();
+    }
+  }
+
+  return (
+    <RowGroup>
+      <CurrentWorkDayRow today={today} summary={summary} onPress={openCurrentWorkDay} />
+      {otherWorkDays.map(workDay => (
+        <ListRow
+          key={workDay.id}
+          title={workDay.neighbourhood}
+          description={joinDetails([
+            ACTIVITY_ABBREVIATIONS[workDay.activity],
+            t('terms.visitCount', {count: workDay.visitCount}),
+          ])}
+          trailing={<TonePill tone="neutral" icon="swap-vertical" label={t('home.switch')} />}
+          onPress={() => switchAction.runAction(workDay)}
+        />
+      ))}
+      {currentWorkDay && (
+        <ActionButton
+          label={t('home.openAnotherWorkDay')}
+          variant="text"
+          onPress={openWorkDayForm}
+        />
+      )}
+    </RowGroup>
+  );
+}
