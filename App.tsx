@@ -4,6 +4,7 @@ import {CrashBoundary} from './src/app/providers/CrashBoundary';
 import {DeviceProviders} from './src/app/providers/DeviceProviders';
 import {DatabaseLoader} from './src/app/startup/DatabaseLoader';
 import {SettingsLoader} from './src/app/startup/SettingsLoader';
+import {AppLock} from './src/features/app-lock';
 import type {Services} from './src/services/Services';
 
 interface AppProps {
@@ -16,7 +17,9 @@ export function App({services}: AppProps): ReactElement {
       <CrashBoundary>
         <DatabaseLoader>
           <SettingsLoader>
-            <RootNavigator />
+            <AppLock>
+              <RootNavigator />
+            </AppLock>
           </SettingsLoader>
         </DatabaseLoader>
       </CrashBoundary>

@@ -143,7 +143,8 @@ export interface Settings {
   lastOpenedWorkDayId: string | null;
   pinHash: string | null;
   failedPinAttemptCount: number;
-  lastFailedPinAttemptAt: Timestamp | null;
+  /** The delay that must still run before the next PIN attempt. */
+  pendingPinDelayMs: number;
 }
 
 export interface RecordSet {

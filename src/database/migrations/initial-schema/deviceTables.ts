@@ -13,7 +13,7 @@ export const DEVICE_STATEMENTS = [
     lastOpenedWorkDayId text,
     pinHash text,
     failedPinAttemptCount integer not null check (failedPinAttemptCount >= 0),
-    lastFailedPinAttemptAt integer
+    pendingPinDelayMs integer not null check (pendingPinDelayMs >= 0)
   ) strict`,
   `create table drafts (
     kind text not null check (kind in ('VISIT', 'PROPERTY')),

@@ -6,6 +6,7 @@ import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {QueryContent} from '../../../shared/components/ui/QueryContent';
 import {spacing} from '../../../theme';
 import {BackupReminder} from '../../backup';
+import {DraftBanner} from '../../visits';
 import {HomeHero} from '../components/HomeHero';
 import {HomeLinks} from '../components/HomeLinks';
 import {TodayCard} from '../components/TodayCard';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
       <ScrollView bounces={false}>
         <HomeHero today={today} summary={summary} />
         <View style={styles.cards}>
+          <DraftBanner />
           {summary || error ? (
             <QueryContent query={summaryQuery}>
               {loadedSummary => <TodayCard today={today} summary={loadedSummary} />}

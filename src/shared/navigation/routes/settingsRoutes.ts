@@ -1,1 +1,7 @@
-export type SettingsRoutes = {Settings: undefined};
+export type PinAction = 'SET' | 'CHANGE' | 'REMOVE';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+  Identification: undefined;
+  PinSetup: {action: PinAction};
+};

@@ -1,0 +1,2 @@
+export {BackupOffer} from './components/BackupOffer';
+export {DataDeletionDialog} from './components/DataDeletionDialog';
