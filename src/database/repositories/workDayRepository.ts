@@ -1,7 +1,7 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {getNextUpdatedAt, toLocalDate, type LocalDate, type Timestamp} from '../../domain/dates';
 import type {WorkDay} from '../../domain/records';
-import {listDistinctBlocks} from '../../domain/totals/listDistinctBlocks';
+import {listDistinctBlocks} from '../../domain/work-days/completedBlocks';
 import {combineHeaders} from '../../domain/work-days/combineHeaders';
 import {getWorkDayKey, type WorkDayIdentity} from '../../domain/work-days/workDayKey';
 import {workDaySchema, type WorkDayFormValues} from '../../domain/work-days/workDaySchema';

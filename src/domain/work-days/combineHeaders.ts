@@ -1,5 +1,5 @@
 import type {WorkDay} from '../records';
-import {listDistinctBlocks} from '../totals/listDistinctBlocks';
+import {listDistinctBlocks} from './completedBlocks';
 
 /** Returns the optional fields of `primary`, with those of `fallback` where it has no value. */
 export function combineHeaders(primary: WorkDay, fallback: WorkDay): Partial<WorkDay> {

@@ -8,6 +8,7 @@ import {Divider} from '../../../shared/components/ui/Divider';
 import {SectionHeading} from '../../../shared/components/ui/SectionHeading';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {spacing} from '../../../theme';
+import {WorkDayBulletins} from '../../bulletins';
 import {useVisitActions} from '../hooks/useVisitActions';
 import {CompletedBlocksCard} from './CompletedBlocksCard';
 import {EmptyWorkDayMessage} from './EmptyWorkDayMessage';
@@ -55,6 +56,7 @@ export function WorkDayVisitList({
               <EmptyWorkDayMessage workDayId={workDay.id} />
             )}
             <CompletedBlocksCard workDay={workDay} visitedBlocks={totals.visitedBlocks} />
+            <WorkDayBulletins workDayId={workDay.id} />
             {hasVisits && <SectionHeading title={t('terms.visitCount', {count: visits.length})} />}
           </View>
         }
