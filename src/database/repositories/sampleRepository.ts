@@ -55,10 +55,15 @@ export async function listSamples(
 ): Promise<ListedSample[]> {
   const isAwaiting = status === 'AWAITING';
   const searchWords = normalizeText(searchText).match(/[^ ,]+/g) ?? [];
-  const rows = await database
-    .selectFrom('samples')
-    .innerJoin('visits', 'visits.id', 'samples.visitId')
-    .innerJoin('workDays', 'workDays.id', 'visits.workDayId')
+  // SQLite keeps the order of cross joins. Most samples are examined, so their unfiltered list
+  // starts from the newest work days and stops at the end of the page instead of sorting them all.
+  const tables =
+    isAwaiting || searchWords.length > 0
+      ? database.selectFrom('samples').crossJoin('visits').crossJoin('workDays')
+      : database.selectFrom('workDays').crossJoin('visits').crossJoin('samples');
+  const rows = await tables
+    .whereRef('visits.id', '=', 'samples.visitId')
+    .whereRef('workDays.id', '=', 'visits.workDayId')
     .innerJoin('properties', 'properties.id', 'visits.propertyId')
     .selectAll('samples')
     .select(['date', 'agentName', 'street', 'number', 'complement'])

@@ -1,0 +1,37 @@
+import {openHomeLink, pressButton} from './interactions';
+import {renderApp} from './renderApp';
+import type {SeedData} from './testDatabase';
+import type {TestServices} from './testServices';
+import {buildVisitSeed} from './visitRecords';
+
+/** Starts on Properties. */
+export function openProperty(number = '148') {
+  return pressButton(new RegExp(`^Rua das Acácias, ${number}`));
+}
+
+export async function renderProperties(seedData?: SeedData, services?: TestServices) {
+  const app = await renderApp(buildVisitSeed(seedData), services);
+  await openHomeLink('Properties');
+  return app;
+}
+
+/** Starts on Properties. */
+export async function startVisit(number?: string) {
+  await openProperty(number);
+  await pressButton('New visit');
+}
+
+/** Opens the form of a new visit to HOUSE. */
+export async function renderNewVisit(seedData?: SeedData, services?: TestServices) {
+  const app = await renderProperties(seedData, services);
+  await startVisit();
+  return app;
+}
+
+/** Opens the form of yesterday's visit to HOUSE, which `seedData` must hold. */
+export async function renderPastVisit(seedData: SeedData) {
+  const app = await renderProperties(seedData);
+  await openProperty();
+  await pressButton(/8 Mar/);
+  return app;
+}
