@@ -7,7 +7,6 @@ import type {
 } from '../../domain/ovitraps/ovitrapSummary';
 import {sortByCode} from '../../domain/ovitraps/sortByCode';
 import type {Address} from '../../domain/records';
-import {compareNaturally} from '../../shared/utils/text';
 import {sql} from '../kysely';
 import type {Database, OvitrapRow} from '../tables';
 
@@ -122,14 +121,17 @@ export async function findOvitrapSummary(
   return row ? toSummary(row) : null;
 }
 
-/** Finds the first ovitrap after `code` with no reading in the week of `date`, wrapping around. */
+/** Finds the next ovitrap by code with no reading in the week of `date`, wrapping around. */
 export async function findNextUnreadOvitrap(
   database: Database,
-  code: string,
+  currentOvitrap: Pick<OvitrapSummary, 'id' | 'code'>,
   date: LocalDate,
 ): Promise<OvitrapSummary | null> {
-  const ovitraps = sortByCode(await listUnreadOvitraps(database, date));
-  const nextOvitrap =
-    ovitraps.find(ovitrap => compareNaturally(ovitrap.code, code) > 0) ?? ovitraps[0];
-  return nextOvitrap ? findOvitrapSummary(database, nextOvitrap.id) : null;
+  const unreadOvitraps = await listUnreadOvitraps(database, date);
+  const candidates = sortByCode([
+    currentOvitrap,
+    ...unreadOvitraps.filter(({id}) => id !== currentOvitrap.id),
+  ]);
+  const nextOvitrap = candidates[(candidates.indexOf(currentOvitrap) + 1) % candidates.length];
+  return nextOvitrap === currentOvitrap ? null : findOvitrapSummary(database, nextOvitrap.id);
 }

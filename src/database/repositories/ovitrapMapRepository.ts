@@ -4,13 +4,22 @@ import {
   type OvitrapIndices,
 } from '../../domain/ovitraps/computeOvitrapIndices';
 import type {MapPoint} from '../../domain/ovitraps/map/mapLayers';
+import type {OvitrapSummary, ReadingResult} from '../../domain/ovitraps/ovitrapSummary';
 import {sql} from '../kysely';
 import type {Database} from '../tables';
+import {findOvitrapSummary} from './ovitrapListRepository';
+import {listOvitrapReadings} from './ovitrapReadingRepository';
 
 export interface OvitrapMap {
   /** In descending order of count; those without one come last. */
   points: MapPoint[];
   indices: OvitrapIndices;
+}
+
+export interface MapSelection {
+  ovitrap: OvitrapSummary;
+  /** The reading that gives the point its count or, when there is none, the period's latest. */
+  reading: ReadingResult | null;
 }
 
 /**
@@ -37,4 +46,17 @@ export async function loadOvitrapMap(
     ? await database.selectFrom('ovitrapReadings').select('eggCount').where(isInPeriod).execute()
     : points;
   return {points, indices: computeOvitrapIndices(readings)};
+}
+
+export async function loadMapSelection(
+  database: Database,
+  ovitrapId: string,
+  week: EpidemiologicalWeek | null,
+): Promise<MapSelection | null> {
+  const ovitrap = await findOvitrapSummary(database, ovitrapId);
+  const readings = (await listOvitrapReadings(database, ovitrapId)).filter(
+    ({collectedOn}) => !week || (collectedOn >= week.startDate && collectedOn <= week.endDate),
+  );
+  const reading = readings.find(({eggCount}) => eggCount !== null) ?? readings[0] ?? null;
+  return ovitrap && {ovitrap, reading};
 }

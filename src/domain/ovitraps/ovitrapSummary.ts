@@ -21,20 +21,21 @@ export interface OvitrapListItem extends OvitrapSummary {
 export const OVITRAP_FILTERS = ['ACTIVE', 'UNREAD', 'INACTIVE'] as const;
 export type OvitrapFilter = (typeof OVITRAP_FILTERS)[number];
 
-const FILTER_PREDICATES: Record<OvitrapFilter, (item: OvitrapListItem) => boolean> = {
-  ACTIVE: item => item.isActive,
-  UNREAD: item => item.isUnread,
-  INACTIVE: item => !item.isActive,
-};
-
-/** Keeps the items that pass `filter` and contain every word of `searchQuery`. */
-export function filterOvitraps(
+export function groupByFilter(
   items: readonly OvitrapListItem[],
-  filter: OvitrapFilter,
-  searchQuery = '',
+): Record<OvitrapFilter, OvitrapListItem[]> {
+  return {
+    ACTIVE: items.filter(item => item.isActive),
+    UNREAD: items.filter(item => item.isUnread),
+    INACTIVE: items.filter(item => !item.isActive),
+  };
+}
+
+/** Keeps the items that contain every word of `searchQuery`. */
+export function searchOvitraps(
+  items: readonly OvitrapListItem[],
+  searchQuery: string,
 ): OvitrapListItem[] {
   const words = normalizeText(searchQuery).split(/[ ,]+/);
-  return items
-    .filter(FILTER_PREDICATES[filter])
-    .filter(item => words.every(word => item.searchText.includes(word)));
+  return items.filter(item => words.every(word => item.searchText.includes(word)));
 }

@@ -5,7 +5,7 @@ import {READING_STATUSES} from '../codes';
 import type {LocalDate} from '../dates';
 import {createOptionalIntegerSchema} from '../fieldSchemas';
 import type {OvitrapReading} from '../records';
-import {isInstalledAfterCollection, resolveEggCount} from './readingRules';
+import {canHaveEggCount, isInstalledAfterCollection} from './readingRules';
 
 type ReadingFields = Pick<OvitrapReading, 'installedOn' | 'collectedOn' | 'eggCount' | 'status'>;
 
@@ -22,7 +22,7 @@ export function createReadingSchema(
       date => date >= `${MIN_YEAR}-01-01`,
       encodeMessage('ovitraps.validation.dateTooEarly', {year: MIN_YEAR}),
     );
-  return z
+  const fieldsSchema = z
     .object({
       eggCount: createOptionalIntegerSchema(0, MAX_EGG_COUNT),
       status: z.enum(READING_STATUSES),
@@ -39,11 +39,12 @@ export function createReadingSchema(
     .refine(reading => !isInstalledAfterCollection(reading), {
       path: ['installedOn'],
       message: encodeMessage('ovitraps.validation.installedAfterCollection'),
-    })
-    .transform(reading => ({
-      ...reading,
-      eggCount: resolveEggCount(reading.status, reading.eggCount),
-    }));
+    });
+  // The count field is disabled for a status with no count, and may still hold what was typed before.
+  return z
+    .custom<ReadingFormValues>()
+    .overwrite(values => (canHaveEggCount(values.status) ? values : {...values, eggCount: ''}))
+    .pipe(fieldsSchema);
 }
 
 export function toReadingFormValues(reading: ReadingFields): ReadingFormValues {

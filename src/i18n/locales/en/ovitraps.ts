@@ -27,6 +27,7 @@ export const ovitraps = {
     filters: {ACTIVE: 'Active', UNREAD: 'No reading this week', INACTIVE: 'Deactivated'},
     recordReadings: 'Record readings',
     recordReadingOf: 'Record reading of {{code}}',
+    register: 'Register ovitrap',
     emptyTitle: 'No ovitraps yet',
     emptyMessage: 'Register your first trap, or import a spreadsheet of readings from Conta Ovos.',
     noResultsTitle: 'No ovitrap found',

@@ -35,6 +35,7 @@ export const ovitraps: Translations['ovitraps'] = {
     filters: {ACTIVE: 'Ativas', UNREAD: 'Sem leitura na semana', INACTIVE: 'Desativadas'},
     recordReadings: 'Registrar leituras',
     recordReadingOf: 'Registrar leitura da {{code}}',
+    register: 'Cadastrar ovitrampa',
     emptyTitle: 'Nenhuma ovitrampa ainda',
     emptyMessage:
       'Cadastre a primeira armadilha ou importe uma planilha de leituras do Conta Ovos.',

@@ -1,1 +1,6 @@
-export type OvitrapRoutes = {Ovitraps: undefined};
+export type OvitrapRoutes = {
+  Ovitraps: undefined;
+  OvitrapDetail: {ovitrapId: string};
+  /** Edits the ovitrap with `ovitrapId`, or registers a new one. */
+  OvitrapForm: {ovitrapId: string} | undefined;
+};

@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {READING_STATUSES} from '../../../../domain/codes';
+import {ChoiceField} from '../../../../shared/components/form/ChoiceField';
+import {FormScrollView} from '../../../../shared/components/form/FormScrollView';
+import {Columns} from '../../../../shared/components/layout/Columns';
+import {BottomSheet} from '../../../../shared/components/overlay/BottomSheet';
+import {ActionButton} from '../../../../shared/components/ui/ActionButton';
+import {TonePill} from '../../../../shared/components/ui/TonePill';
+import {useLanguage} from '../../../../shared/hooks/useLanguage';
+import {colors, spacing} from '../../../../theme';
+import {useReadingForm, type ReadingFormOptions} from '../../hooks/useReadingForm';
+import {formatOvitrapLocation} from '../../utils/ovitrapTexts';
+import {DeleteReadingButton} from './DeleteReadingButton';
+import {EggCountField} from './EggCountField';
+import {ReadingDateFields} from './ReadingDateFields';
+
+export function ReadingBottomSheet(props: ReadingFormOptions): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {reading, onClose} = props;
+  const {form, currentOvitrap, savedMessage, isSaving, submitForm, requestClose} =
+    useReadingForm(props);
+  return (
+    <BottomSheet
+      title={t('ovitraps.reading.title', {code: currentOvitrap.code})}
+      subtitle={formatOvitrapLocation(currentOvitrap, language)}
+      onClose={requestClose}
+    >
+      <FormProvider {...form}>
+        <FormScrollView contentStyle={styles.fields}>
+          {savedMessage !== null && (
+            <TonePill icon="checkmark" tone="success" label={savedMessage} />
+          )}
+          <EggCountField ovitrapId={currentOvitrap.id} />
+          <ChoiceField
+            name="status"
+            label={t('ovitraps.reading.status')}
+            options={READING_STATUSES.map(value => ({
+              value,
+              label: t(`ovitraps.statuses.${value}`),
+            }))}
+          />
+          <ReadingDateFields />
+        </FormScrollView>
+      </FormProvider>
+      <View style={styles.actions}>
+        {reading ? (
+          <Columns>
+            <DeleteReadingButton reading={reading} onDeleted={onClose} />
+            <ActionButton
+              label={t('common.actions.save')}
+              isBusy={isSaving}
+              onPress={() => submitForm('CLOSE')}
+            />
+          </Columns>
+        ) : (
+          <Columns weights={[1, 2]}>
+            <ActionButton
+              label={t('common.actions.save')}
+              variant="secondary"
+              isDisabled={isSaving}
+              onPress={() => submitForm('CLOSE')}
+            />
+            <ActionButton
+              label={t('ovitraps.reading.saveAndNext')}
+              isBusy={isSaving}
+              onPress={() => submitForm('NEXT')}
+            />
+          </Columns>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
+  actions: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});
