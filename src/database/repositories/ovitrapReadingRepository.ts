@@ -8,19 +8,15 @@ import {
 } from '../../domain/dates';
 import {deriveReadingId} from '../../domain/ovitraps/readingId';
 import {createReadingSchema, type ReadingFormValues} from '../../domain/ovitraps/readingSchema';
+import type {ReadingWithOvitrap} from '../../domain/ovitraps/ReadingWithOvitrap';
 import {sortByCode} from '../../domain/ovitraps/sortByCode';
-import type {Ovitrap, OvitrapReading, Property} from '../../domain/records';
+import type {OvitrapReading} from '../../domain/records';
 import {getRequired, groupBy, indexById} from '../../shared/utils/collections';
 import {UserFacingError} from '../../shared/utils/errors';
 import {toOvitrap, upsertOvitrapReadings} from '../records/ovitrapRecords';
 import {findPropertiesByIds} from '../records/propertyRecords';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
-
-export interface ReadingWithOvitrap extends OvitrapReading {
-  ovitrap: Ovitrap;
-  property: Property | null;
-}
 
 export interface ReadingWeek extends EpidemiologicalWeek {
   readingCount: number;

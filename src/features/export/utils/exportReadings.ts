@@ -1,7 +1,5 @@
-import {
-  listReadingsWithOvitraps,
-  type ReadingWithOvitrap,
-} from '../../../database/repositories/ovitrapReadingRepository';
+import {listReadingsWithOvitraps} from '../../../database/repositories/ovitrapReadingRepository';
+import type {ReadingWithOvitrap} from '../../../domain/ovitraps/ReadingWithOvitrap';
 import {
   READING_COLUMNS,
   type ReadingRow,

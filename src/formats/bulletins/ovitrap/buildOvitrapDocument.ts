@@ -4,7 +4,7 @@ import type {ReadingStatus} from '../../../domain/codes';
 import type {EpidemiologicalWeek, LocalDate} from '../../../domain/dates';
 import {computeOvitrapIndices} from '../../../domain/ovitraps/computeOvitrapIndices';
 import type {Settings} from '../../../domain/records';
-import type {ReadingWithOvitrap} from '../../../database/repositories/ovitrapReadingRepository';
+import type {ReadingWithOvitrap} from '../../../domain/ovitraps/ReadingWithOvitrap';
 import {formatDate} from '../../../i18n/dateFormats';
 import {formatIndex, formatPercentage} from '../../../i18n/numberFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';

@@ -1,0 +1,6 @@
+import type {Ovitrap, OvitrapReading, Property} from '../records';
+
+export interface ReadingWithOvitrap extends OvitrapReading {
+  ovitrap: Ovitrap;
+  property: Property | null;
+}
