@@ -16,7 +16,7 @@ import {
 } from '../headerValues';
 import {createField, type Band, type Panel} from '../html/bands';
 import {buildFormDocument, type PrintContext} from '../html/formDocument';
-import {createSheetGrid} from '../html/tables';
+import {createSheetGrid, MIN_ROW_HEIGHT} from '../html/tables';
 import {listDayTotalBands} from './dayTotalBands';
 import {createTreatmentGroup} from './treatmentColumns';
 import {listIdentificationColumns, listInspectionColumns} from './visitColumns';
@@ -52,6 +52,7 @@ function createVisitGrid(
     createTreatmentGroup(visits, totals, firstProduct, t),
   ];
   return createSheetGrid([{heading: t('forms.fad01.gridTitle'), columns}], {
+    rowHeight: MIN_ROW_HEIGHT,
     headingHeight: 45,
     totalLabels: [t('forms.sheetTotals')],
   });

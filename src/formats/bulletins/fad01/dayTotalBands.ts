@@ -1,14 +1,15 @@
 import type {TFunction} from 'i18next';
 import {DEPOSIT_CATEGORIES, PROPERTY_TYPES} from '../../../domain/codes';
 import type {VisitTotals} from '../../../domain/totals/computeVisitTotals';
+import {sumBy} from '../../../shared/utils/collections';
 import {createHeadingBand, type Band, type Panel} from '../html/bands';
-import {createColumn, createListColumn, type Column} from '../html/columns';
+import {createColumn, createListColumn} from '../html/columns';
 import {createSummaryTable} from '../html/tables';
 import {limitProducts} from '../limitProducts';
 
-// Past either limit, the products and blocks take a band of their own.
-const MAX_INLINE_PRODUCT_COUNT = 3;
-const MAX_INLINE_BLOCK_LIST_LENGTH = 26;
+/** A weight here is about a pixel. Past this, the products and blocks take a band of their own. */
+const MAX_BAND_WEIGHT = 1020;
+const MAX_SHORT_BLOCK_LIST_LENGTH = 26;
 
 function listCountTables(totals: VisitTotals, t: TFunction): Panel[] {
   return [
@@ -35,21 +36,26 @@ function listCountTables(totals: VisitTotals, t: TFunction): Panel[] {
       ),
       createColumn(t('forms.total'), 32, [totals.inspectedDepositCount]),
     ]),
+    createSummaryTable(t('forms.dayTotals.deposits'), [
+      createColumn(t('forms.dayTotals.eliminated'), 32, [totals.eliminatedDepositCount]),
+      createColumn(t('forms.dayTotals.treated'), 32, [totals.treatedDepositCount]),
+    ]),
   ];
 }
 
 /** With no product of a kind, one unnamed column prints its zero. */
-function listProductColumns(totals: VisitTotals, t: TFunction): Column[] {
+function listProductTables(totals: VisitTotals, t: TFunction): Panel[] {
   const {larvicides, adulticides} = limitProducts(totals, t);
   const printedLarvicides = larvicides.length > 0 ? larvicides : [{product: null, grams: 0}];
   const printedAdulticides = adulticides.length > 0 ? adulticides : [{product: null, loads: 0}];
-  const loadUnit = t('forms.dayTotals.loadUnit');
   return [
-    ...printedLarvicides.map(({product, grams}) =>
-      createColumn(`${product ?? t('forms.dayTotals.larvicide')} (g)`, 58, [grams]),
+    createSummaryTable(
+      t('forms.dayTotals.larvicideGrams'),
+      printedLarvicides.map(({product, grams}) => createColumn(product ?? '', 60, [grams])),
     ),
-    ...printedAdulticides.map(({product, loads}) =>
-      createColumn(`${product ?? t('forms.adulticide')} (${loadUnit})`, 58, [loads]),
+    createSummaryTable(
+      t('forms.dayTotals.adulticideLoads'),
+      printedAdulticides.map(({product, loads}) => createColumn(product ?? '', 82, [loads])),
     ),
   ];
 }
@@ -59,25 +65,22 @@ export function listDayTotalBands(
   completedBlocks: readonly string[],
   t: TFunction,
 ): Band[] {
-  const productColumns = listProductColumns(totals, t);
-  const isSingleBand =
-    productColumns.length <= MAX_INLINE_PRODUCT_COUNT &&
-    [totals.visitedBlocks, completedBlocks].every(
-      blocks => blocks.join(', ').length <= MAX_INLINE_BLOCK_LIST_LENGTH,
-    );
-  const blockWeight = isSingleBand ? 76 : 240;
+  const hasLongBlockList = [totals.visitedBlocks, completedBlocks].some(
+    blocks => blocks.join(', ').length > MAX_SHORT_BLOCK_LIST_LENGTH,
+  );
+  const blockWeight = hasLongBlockList ? 240 : 74;
   const countTables = listCountTables(totals, t);
   const listTables = [
-    createSummaryTable(t('forms.dayTotals.depositsAndProducts'), [
-      createColumn(t('forms.dayTotals.eliminated'), 32, [totals.eliminatedDepositCount]),
-      createColumn(t('forms.dayTotals.treated'), 32, [totals.treatedDepositCount]),
-      ...productColumns,
-    ]),
+    ...listProductTables(totals, t),
     createSummaryTable(t('forms.dayTotals.blocks'), [
       createListColumn(t('forms.dayTotals.workedBlocks'), blockWeight, totals.visitedBlocks),
       createListColumn(t('forms.dayTotals.completedBlocks'), blockWeight, completedBlocks),
     ]),
   ];
-  const tableBands = isSingleBand ? [[...countTables, ...listTables]] : [countTables, listTables];
-  return [createHeadingBand(t('forms.dayTotals.title')), ...tableBands];
+  const tables = [...countTables, ...listTables];
+  const isSingleBand = sumBy(tables, table => table.weight) <= MAX_BAND_WEIGHT;
+  return [
+    createHeadingBand(t('forms.dayTotals.title')),
+    ...(isSingleBand ? [tables] : [countTables, listTables]),
+  ];
 }

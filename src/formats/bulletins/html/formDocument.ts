@@ -34,10 +34,10 @@ interface Form {
   fileNameParts: readonly string[];
 }
 
-/** iOS lays A4 out at 1052 × 743 CSS pixels, and Android at 1123 × 793. Text is fitted for iOS. */
-const SHEET_SIZES: Record<PageOrientation, BoxSize> = {
-  landscape: {width: 1052, height: 699},
-  portrait: {width: 743, height: 999},
+/** iOS lays A4 out at 1052 × 743 CSS pixels, and Android at 1123 × 793. A sheet fits both. */
+const MAX_SHEET_SIZES: Record<PageOrientation, BoxSize> = {
+  landscape: {width: 1052, height: 740},
+  portrait: {width: 743, height: 1049},
 };
 
 const TITLE_WEIGHT = 2.8;
@@ -77,12 +77,12 @@ function createMastheadBand(form: Form, sheetIndex: number, t: TFunction): Band 
 /** Prints each sheet on one page, between the masthead and the legend and signature lines. */
 export function buildFormDocument(form: Form, context: PrintContext): PdfDocument {
   const {t, language} = context;
-  const {width, height} = SHEET_SIZES[form.orientation];
+  const {width, height} = MAX_SHEET_SIZES[form.orientation];
   const footerBand = createFooterBand(form, context);
   const sheets = form.sheets.map((sheet, sheetIndex) => {
     const bands = [createMastheadBand(form, sheetIndex, t), ...sheet.bands, footerBand];
     const content = bands.map(band => renderBand(band, width - 2 * SHEET_PADDING, language));
-    return markup`<div class="sheet" style="height:${height}px">${content}</div>`;
+    return markup`<div class="sheet" style="max-height:${height}px">${content}</div>`;
   });
   const {html} = markup`<!DOCTYPE html>
 <html lang="${language}">

@@ -17,13 +17,13 @@ body { margin: 0; color: #000; font: ${MIN_FONT_SIZE}px/9px Roboto, Helvetica, A
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 td, th { padding: 0; }
 
-.sheet { box-sizing: border-box; width: 100%; padding: 13px ${SHEET_PADDING}px 0; overflow: hidden; }
+.sheet { box-sizing: border-box; width: 100%; padding: 13px ${SHEET_PADDING}px 2px; overflow: hidden; }
 .sheet + .sheet { page-break-before: always; }
 .department { font-size: 9px; line-height: 12px; }
 .titles { font-size: 10px; line-height: 12px; text-align: center; }
 .sheet-label { font-size: 14px; font-weight: bold; line-height: 28px; text-align: right; }
 h1 { margin: 0; font-size: 14px; line-height: 16px; }
-h2 { margin: 3px 0 -1px; font-size: 9px; line-height: 10px; }
+h2 { margin: 1px 0 -2px; font-size: 9px; line-height: 10px; }
 .portrait h2 { margin: 14px 0 0; font-size: 11px; line-height: 12px; }
 
 .band { margin-top: 3px; }

@@ -4,7 +4,7 @@ import {wrapText} from './fitText';
 import {markup, type Markup} from './markup';
 import {BORDER_WIDTH, MIN_FONT_SIZE} from './stylesheet';
 
-const GROUP_ROW_HEIGHT = 12;
+const GROUP_ROW_HEIGHT = 11;
 
 interface HeaderCell {
   node: ColumnNode;

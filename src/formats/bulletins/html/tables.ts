@@ -10,7 +10,7 @@ import {BORDER_WIDTH} from './stylesheet';
 import {renderTableHeader} from './tableHeader';
 
 /** Holds two lines of the smallest text, and a border. */
-const ROW_HEIGHT = 17;
+export const MIN_ROW_HEIGHT = 17;
 
 /** The width of a cell that its content leaves free. */
 const CELL_INSET = 3;
@@ -71,30 +71,23 @@ function createTablePanel(table: Table): Panel {
 /** The main table of a sheet. Unused rows print empty. */
 export function createSheetGrid(
   columns: readonly ColumnNode[],
-  {headingHeight, totalLabels}: Pick<Table, 'headingHeight' | 'totalLabels'>,
+  layout: Pick<Table, 'rowHeight' | 'headingHeight' | 'totalLabels'>,
 ): Panel {
-  return createTablePanel({
-    className: 'grid',
-    columns,
-    rowCount: ROWS_PER_SHEET,
-    rowHeight: ROW_HEIGHT,
-    headingHeight,
-    totalLabels,
-  });
+  return createTablePanel({...layout, className: 'grid', columns, rowCount: ROWS_PER_SHEET});
 }
 
 /** A titled table of totals, with as many rows as its longest column and at least one. */
 export function createSummaryTable(
   title: string,
   columns: readonly Column[],
-  rowHeight = ROW_HEIGHT,
+  rowHeight = MIN_ROW_HEIGHT,
 ): Panel {
   return createTablePanel({
     className: 'grid summary',
     columns: [{heading: title, columns}],
     rowCount: Math.max(1, ...columns.map(column => column.cells.length)),
     rowHeight,
-    headingHeight: ROW_HEIGHT,
+    headingHeight: MIN_ROW_HEIGHT,
     totalLabels: [],
   });
 }

@@ -45,6 +45,7 @@ export function buildLiraaDocument(content: BulletinContent, context: PrintConte
       createLaboratoryGroup(sheetVisits, dayLabTotals, t),
     ];
     const grid = createSheetGrid(columns, {
+      rowHeight: 20,
       headingHeight: 68,
       totalLabels: [t('forms.sheetTotals'), t('forms.dayTotals.title')],
     });
@@ -52,7 +53,7 @@ export function buildLiraaDocument(content: BulletinContent, context: PrintConte
   });
   const categoryLegend = joinDetails(
     DEPOSIT_CATEGORIES.map(
-      category => `${category} ${t(`terms.depositCategoryDescriptions.${category}`)}`,
+      category => `${category}\u00a0${t(`terms.depositCategoryDescriptions.${category}`)}`,
     ),
   );
   return buildFormDocument(

@@ -65,7 +65,7 @@ function createReadingGrid(
     createColumn(t('forms.ovitraps.latitude'), 9, cells.latitude),
     createColumn(t('forms.ovitraps.longitude'), 9, cells.longitude),
   ];
-  return createSheetGrid(columns, {headingHeight: 26, totalLabels: []});
+  return createSheetGrid(columns, {rowHeight: 25, headingHeight: 26, totalLabels: []});
 }
 
 function createTotalBand({readings}: OvitrapContent, {t, language}: PrintContext): Band {
