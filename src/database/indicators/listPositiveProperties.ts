@@ -7,7 +7,7 @@ import {sql} from '../kysely';
 import type {PageRange} from '../PageRange';
 import {findPropertiesByIds} from '../records/propertyRecords';
 import type {Database} from '../tables';
-import {selectFilteredVisits} from './selectFilteredVisits';
+import {joinPositiveSamples, selectFilteredVisits} from './selectFilteredVisits';
 
 /** Lists a property once per cycle in which it was positive, the most recent first. */
 export async function listPositiveProperties(
@@ -15,9 +15,7 @@ export async function listPositiveProperties(
   filter: VisitFilter,
   {offset, limit}: PageRange,
 ): Promise<PositiveProperty[]> {
-  const rows = await selectFilteredVisits(database, filter)
-    .innerJoin('samples', 'samples.visitId', 'visits.id')
-    .where('isPositive', '=', 1)
+  const rows = await joinPositiveSamples(selectFilteredVisits(database, filter))
     .select([
       'propertyId',
       'cycleYear',

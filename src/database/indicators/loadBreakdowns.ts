@@ -19,7 +19,7 @@ import {
 } from '../repositories/indicatorRepository';
 import type {Database} from '../tables';
 import {listPositiveProperties} from './listPositiveProperties';
-import {selectFilteredVisits, type VisitQuery} from './selectFilteredVisits';
+import {joinPositiveSamples, selectFilteredVisits, type VisitQuery} from './selectFilteredVisits';
 
 const RECENT_POSITIVES_RANGE = {offset: 0, limit: 3};
 
@@ -57,9 +57,7 @@ async function sumDeposits(visits: VisitQuery): Promise<DepositCount[]> {
 }
 
 function countPositiveDeposits(visits: VisitQuery): Promise<PositiveDepositCount[]> {
-  return visits
-    .innerJoin('samples', 'samples.visitId', 'visits.id')
-    .where('isPositive', '=', 1)
+  return joinPositiveSamples(visits)
     .select(['depositCategory as category', sql<number>`count(*)`.as('positiveCount')])
     .groupBy('category')
     .orderBy('positiveCount', 'desc')

@@ -66,3 +66,13 @@ export function selectDeletedVisits(database: Database, filter: VisitFilter): Vi
     ? query.where('visits.propertyId', 'in', selectPropertyIds(database, filter.neighbourhood))
     : query;
 }
+
+/** With an inner join, SQLite would start at the samples and read every work day for each one. */
+export function joinPositiveSamples(
+  visits: VisitQuery,
+): SelectQueryBuilder<Tables, 'workDays' | 'visits' | 'samples', object> {
+  return visits
+    .crossJoin('samples')
+    .whereRef('samples.visitId', '=', 'visits.id')
+    .where('isPositive', '=', 1);
+}

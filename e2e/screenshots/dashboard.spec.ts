@@ -1,0 +1,132 @@
+import {expect} from '@playwright/test';
+import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
+
+const CARD_TITLES = {
+  deposits: 'dashboard.deposits.title',
+  ranking: 'dashboard.ranking.title',
+  trend: 'dashboard.trend.title',
+  'container-types': 'dashboard.containerTypes.title',
+  pending: 'dashboard.indices.pendingIndex',
+  products: 'dashboard.products.title',
+  positives: 'dashboard.counts.positivePropertyCount',
+} as const;
+
+function getHeading({preview}: ScreenshotContext, name: string) {
+  return preview.page.getByRole('heading', {name, exact: true});
+}
+
+async function waitForCards(context: ScreenshotContext) {
+  await expect(getHeading(context, context.t('dashboard.deposits.title'))).toBeVisible();
+}
+
+async function openDashboard(
+  context: ScreenshotContext,
+  dataset: 'demo' | 'long-names' | 'team' = 'demo',
+) {
+  await context.preview.openApp({dataset});
+  await context.preview.openHomeLink(context.t('home.links.Dashboard'));
+  await waitForCards(context);
+}
+
+async function captureCards(context: ScreenshotContext, prefix: string) {
+  for (const [name, titleKey] of Object.entries(CARD_TITLES)) {
+    await getHeading(context, context.t(titleKey)).evaluate(heading =>
+      heading.parentElement?.scrollIntoView(),
+    );
+    await context.captureState(`${prefix}-${name}`);
+  }
+}
+
+defineScreenshots('dashboard cards', async context => {
+  const {preview, t, captureState, captureAllWidths} = context;
+  await openDashboard(context);
+  await captureAllWidths('dashboard');
+
+  await preview.pressButton(new RegExp(`^${t('terms.indices.buildingInfestationIndex')}`));
+  await captureState('dashboard-explanation');
+  await preview.pressButton(t('common.actions.close'));
+
+  await captureCards(context, 'dashboard');
+  await preview.pressButton(new RegExp(t('dashboard.positives.seeAll', {totalCount: '\\d+'})));
+  await captureState('dashboard-positive-list');
+});
+
+defineScreenshots('dashboard filters', async context => {
+  const {preview, t, captureState} = context;
+  await openDashboard(context);
+  for (const name of ['agent', 'activity', 'cycle', 'neighbourhood'] as const) {
+    await preview.pressButton(t(`dashboard.filters.names.${name}`));
+    await captureState(`dashboard-filter-${name}`);
+    await preview.pressButton(t('common.actions.close'));
+  }
+
+  await preview.pressButton(/^Jardim Aurora/);
+  await waitForCards(context);
+  await captureState('dashboard-filtered');
+
+  await preview.pressButton(t('dashboard.filters.names.period'));
+  await captureState('dashboard-filter-period');
+  await preview.pickDateTime(t('dashboard.period.startDate'), '2026-05-10');
+  await preview.pickDateTime(t('dashboard.period.endDate'), '2026-05-01');
+  await preview.pressButton(t('dashboard.period.apply'));
+  await captureState('dashboard-filter-period-invalid');
+  await preview.pickDateTime(t('dashboard.period.endDate'), '2026-05-20');
+  await preview.pressButton(t('dashboard.period.apply'));
+  await expect(preview.getText(t('dashboard.noResults.title'))).toBeVisible();
+  await captureState('dashboard-no-results');
+
+  await preview.pressButton(t('fileExport.exportCsv'));
+  await expect(preview.getText(t('fileExport.empty.visits.title'))).toBeVisible();
+  await captureState('export-no-visits');
+});
+
+defineScreenshots('dashboard loading and export', async context => {
+  const {preview, t, captureState} = context;
+  await preview.openApp();
+  await preview.enableFault('READ_STALL');
+  await preview.openHomeLink(t('home.links.Dashboard'));
+  await captureState('dashboard-loading');
+
+  await preview.enableFault('READ_FAILURE');
+  await preview.disableFault('READ_STALL');
+  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await captureState('dashboard-error');
+  await preview.disableFault('READ_FAILURE');
+  await preview.pressButton(t('common.actions.retry'));
+  await waitForCards(context);
+
+  await preview.enableFault('WRITE_STALL');
+  await preview.pressButton(t('fileExport.exportXlsx'));
+  await captureState('export-progress');
+  await preview.enableFault('FULL_DISK');
+  await preview.disableFault('WRITE_STALL');
+  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await captureState('export-error');
+
+  await preview.disableFault('FULL_DISK');
+  await preview.pressButton(t('common.actions.ok'));
+  await preview.downloadFile(t('fileExport.exportXlsx'));
+  await captureState('export-success');
+});
+
+defineScreenshots('dashboard without visits', async ({preview, t, captureState}) => {
+  await preview.openApp({dataset: 'empty'});
+  await preview.enterText(t('terms.municipality'), 'Vila Serena');
+  await preview.enterText(t('terms.agentName'), 'Ana Souza');
+  await preview.pressButton(t('setup.start'));
+  await preview.openHomeLink(t('home.links.Dashboard'));
+  await expect(preview.getText(t('dashboard.empty.message'))).toBeVisible();
+  await captureState('dashboard-empty');
+});
+
+defineScreenshots('dashboard with long names', async context => {
+  await context.preview.page.setViewportSize({width: 320, height: 640});
+  await openDashboard(context, 'long-names');
+  await captureCards(context, 'dashboard-long');
+});
+
+defineScreenshots('dashboard with large figures', async context => {
+  await openDashboard(context, 'team');
+  await context.captureState('dashboard-team');
+  await captureCards(context, 'dashboard-team');
+});
