@@ -4,9 +4,10 @@ import type {Ovitrap, OvitrapReading} from '../../../domain/records';
 import {normalizeText} from '../../../shared/utils/text';
 import {DATE} from '../cells/dateCells';
 import {allowEmpty} from '../cells/emptyCells';
-import {createIntegerFormat, LATITUDE, LONGITUDE} from '../cells/numberCells';
+import {createIntegerFormat} from '../cells/numberCells';
 import {REQUIRED_TEXT} from '../cells/textCells';
 import {defineColumn, type CellFormat, type Column} from './Column';
+import {defineCoordinateColumns} from './coordinateColumns';
 
 export interface ReadingRow {
   reading: OvitrapReading;
@@ -46,10 +47,7 @@ export const CONTA_OVOS_COLUMNS = {
     width: 18,
     synonyms: ['Ovitrampa', 'Ovitrap ID', 'Ovitrap'],
   }),
-  latitude: defineColumn('latitude', LATITUDE, row => row.ovitrap.latitude, {synonyms: ['Lat']}),
-  longitude: defineColumn('longitude', LONGITUDE, row => row.ovitrap.longitude, {
-    synonyms: ['Long', 'Lon', 'Lng'],
-  }),
+  ...defineCoordinateColumns((row: ReadingRow) => row.ovitrap),
   installedOn: defineColumn(
     getContaOvosHeaders('Data da instalação'),
     allowEmpty(DATE),

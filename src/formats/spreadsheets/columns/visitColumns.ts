@@ -1,5 +1,4 @@
 import {MAX_DEPOSIT_COUNT, MAX_TUBE_NUMBER} from '../../../config/limits';
-import {splitSequence} from '../../../domain/addresses';
 import {
   ACTIVITY_ABBREVIATIONS,
   DEPOSIT_CATEGORIES,
@@ -29,13 +28,13 @@ import {
   createCountFormat,
   createIntegerFormat,
   GPS_ACCURACY,
-  LATITUDE,
-  LONGITUDE,
   PRODUCT_QUANTITY,
 } from '../cells/numberCells';
 import {OPTIONAL_TEXT, REQUIRED_TEXT} from '../cells/textCells';
 import {memoize} from '../memoize';
 import {defineColumn, getHeaders, type Column} from './Column';
+import {defineCoordinateColumns} from './coordinateColumns';
+import {ADDRESS_COLUMNS, PROPERTY_COLUMNS} from './propertyColumns';
 
 export interface VisitRow {
   visit: Visit;
@@ -53,19 +52,6 @@ const WEEK_NUMBER = createIntegerFormat(1, 53);
 
 const getWeekNumber = memoize(date => getEpidemiologicalWeek(date).weekNumber);
 
-export function joinSequence(base: string, sequence: string | null): string {
-  return sequence ? `${base}/${sequence}` : base;
-}
-
-/** Splits `12/1` over two cells. Text that joinSequence would not restore, `12 / 1`, stays whole. */
-function splitIntoCells(text: string): {base: string; sequence: string | null} {
-  if (!text.includes('/')) {
-    return {base: text, sequence: null};
-  }
-  const parts = splitSequence(text);
-  return `${parts.base}/${parts.sequence}` === text ? parts : {base: text, sequence: null};
-}
-
 function findDepositCount(visit: Visit, category: DepositCategory): DepositCount | undefined {
   return visit.depositCounts.find(count => count.category === category);
 }
@@ -82,10 +68,7 @@ export const HEADER_COLUMNS = {
     width: 22,
     synonyms: ['Cidade'],
   }),
-  neighbourhood: defineColumn('neighbourhood', REQUIRED_TEXT, row => row.property.neighbourhood, {
-    width: 24,
-    synonyms: ['Bairro', 'Bairro/Localidade', 'Localidade/Bairro', 'Neighborhood', 'Locality'],
-  }),
+  neighbourhood: PROPERTY_COLUMNS.neighbourhood,
   date: defineColumn('date', DATE, row => row.workDay.date, {
     synonyms: ['Data da visita', 'Data da atividade', 'Visit date'],
   }),
@@ -96,37 +79,6 @@ export const HEADER_COLUMNS = {
   agentName: defineColumn('agentName', REQUIRED_TEXT, row => row.workDay.agentName, {
     width: 24,
     synonyms: ['Nome do agente', 'ACE', 'Agent name'],
-  }),
-} satisfies VisitColumns;
-
-export const ADDRESS_COLUMNS = {
-  block: defineColumn('block', REQUIRED_TEXT, row => splitIntoCells(row.property.block).base, {
-    synonyms: ['Quadra', 'Quart.', 'Qd.', 'Nº do quarteirão', 'Nº quarteirão'],
-  }),
-  blockSequence: defineColumn(
-    'blockSequence',
-    OPTIONAL_TEXT,
-    row => splitIntoCells(row.property.block).sequence,
-  ),
-  side: defineColumn('side', OPTIONAL_TEXT, row => row.property.side),
-  street: defineColumn('street', REQUIRED_TEXT, row => row.property.street, {
-    width: 36,
-    synonyms: ['Rua', 'Endereço', 'Nome do logradouro', 'Address'],
-  }),
-  number: defineColumn('number', REQUIRED_TEXT, row => splitIntoCells(row.property.number).base, {
-    synonyms: ['Nº', 'No.', 'Nr.', 'Nro.', 'Núm.', 'Nº do imóvel'],
-  }),
-  numberSequence: defineColumn(
-    'numberSequence',
-    OPTIONAL_TEXT,
-    row => splitIntoCells(row.property.number).sequence,
-  ),
-  complement: defineColumn('complement', OPTIONAL_TEXT, row => row.property.complement, {
-    width: 18,
-    synonyms: ['Compl.'],
-  }),
-  propertyType: defineColumn('propertyType', PROPERTY_TYPE, row => row.property.type, {
-    synonyms: ['Tipo', 'Tipo de imóvel', 'Tipo imóvel', 'Type'],
   }),
 } satisfies VisitColumns;
 
@@ -218,24 +170,26 @@ export const DETAIL_COLUMNS = {
   positiveSampleCount: defineColumn('positiveSampleCount', TUBE_NUMBER, row =>
     countPositiveSamples(row.visit),
   ),
-  latitude: defineColumn('latitude', LATITUDE, row => row.visit.latitude, {synonyms: ['Lat']}),
-  longitude: defineColumn('longitude', LONGITUDE, row => row.visit.longitude, {
-    synonyms: ['Long', 'Lon', 'Lng'],
-  }),
+  ...defineCoordinateColumns((row: VisitRow) => row.visit),
   gpsAccuracyM: defineColumn('gpsAccuracyM', GPS_ACCURACY, row => row.visit.gpsAccuracyM),
   epidemiologicalWeek: defineColumn('epidemiologicalWeek', WEEK_NUMBER, row =>
     getWeekNumber(row.workDay.date),
   ),
 } satisfies VisitColumns;
 
-/** In the order of the bulletin: its header, its grid, then what the form lacks. */
-export const VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
-  ...Object.values(HEADER_COLUMNS),
-  ...Object.values(ADDRESS_COLUMNS),
+/** The columns that describe the visit itself, as opposed to its work day or its property. */
+export const FINDING_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
   ...Object.values(ENTRY_COLUMNS),
   ...DEPOSIT_COLUMNS.map(columns => columns.inspectedCount),
   ...Object.values(INSPECTION_COLUMNS),
   ...Object.values(TREATMENT_COLUMNS),
   ...DEPOSIT_COLUMNS.map(columns => columns.eliminatedCount),
   ...Object.values(DETAIL_COLUMNS),
+];
+
+/** In the order of the bulletin: its header, its grid, then what the form lacks. */
+export const VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
+  ...Object.values(HEADER_COLUMNS),
+  ...Object.values(ADDRESS_COLUMNS),
+  ...FINDING_COLUMNS,
 ];

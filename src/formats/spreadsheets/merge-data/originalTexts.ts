@@ -1,4 +1,5 @@
 import {VISIT_COLUMNS, type VisitRow} from '../columns/visitColumns';
+import type {TableRow} from '../table/TableRow';
 
 // A spreadsheet program saves block `007` as `7`, and house number `10-12` as a date.
 // So the CSV repeats such texts in a cell that the program leaves alone.
@@ -32,8 +33,24 @@ function toNumber(text: string): number {
 }
 
 /** Whether a spreadsheet program, not a person, changed `originalText` into `cellText`. */
-export function isConversionOf(cellText: string, originalText: string): boolean {
+function isConversionOf(cellText: string, originalText: string): boolean {
   return /^[\d.,]+$/.test(cellText)
     ? toNumber(cellText) === toNumber(originalText)
     : CONVERTED_PATTERN.test(cellText);
+}
+
+/** Undoes the conversions in `row`. A cell that a person has edited stays as it is. */
+export function restoreOriginalTexts(
+  row: TableRow,
+  originalTexts: Record<string, string>,
+): TableRow {
+  let restoredRow = row;
+  for (const column of TEXT_COLUMNS) {
+    const originalText = originalTexts[column.headers.en];
+    const text = originalText && row.getText(column);
+    if (text !== originalText && isConversionOf(text, originalText)) {
+      restoredRow = restoredRow.replaceText(column, originalText);
+    }
+  }
+  return restoredRow;
 }

@@ -32,7 +32,7 @@ function defineFieldList<Schema extends z.ZodObject>(
   };
 }
 
-const textSchema = z.string().max(MAX_TEXT_LENGTH);
+const textSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
 const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 const tubeNumberSchema = z.int().min(0).max(MAX_TUBE_NUMBER);
 const mergeShape = {
@@ -65,16 +65,18 @@ export const SAMPLE_FIELDS = defineFieldList(
 );
 
 export const PROPERTY_FIELDS = defineFieldList(
-  z.object({
-    ...mergeShape,
-    createdAt: timestampSchema,
-    isActive: z.boolean(),
-    residentCount: z.int().min(0).max(MAX_RESIDENT_COUNT).nullable(),
-    latitude: z.number().min(-90).max(90).nullable(),
-    longitude: z.number().min(-180).max(180).nullable(),
-    gpsAccuracyM: z.number().min(0).nullable(),
-    isLowAccuracy: z.boolean(),
-  }),
+  z
+    .object({
+      ...mergeShape,
+      createdAt: timestampSchema,
+      isActive: z.boolean(),
+      residentCount: z.int().min(0).max(MAX_RESIDENT_COUNT).nullable(),
+      latitude: z.number().min(-90).max(90).nullable(),
+      longitude: z.number().min(-180).max(180).nullable(),
+      gpsAccuracyM: z.number().min(0).nullable(),
+      isLowAccuracy: z.boolean(),
+    })
+    .refine(({latitude, longitude}) => (latitude === null) === (longitude === null)),
 );
 
 export const WORK_DAY_FIELDS = defineFieldList(

@@ -43,9 +43,6 @@ export const spreadsheets = {
     deletedVisits: 'Tubito: deleted visits',
   },
   fileErrors: {
-    empty: 'This file is empty.',
-    notUtf8:
-      'The accents in this file cannot be read. Open it in a spreadsheet program, save it as "CSV UTF-8" and import it again.',
     unknownHeaders:
       'This is not a backup or a spreadsheet of visits, properties or ovitrap readings: no row has their column names, such as Neighbourhood, Street and Number.',
     missingColumns: {
@@ -57,6 +54,11 @@ export const spreadsheets = {
     duplicateHeader:
       'Line {{lineNumber}} names the same column twice: "{{firstName}}" and "{{secondName}}". Remove or rename one of them.',
     noRows: 'This file has column names but no rows below them.',
+    missingBlock: 'This property list has no Block column. Enter a block for its properties.',
+    monthFirstDates:
+      'The dates in this file have the month first, as "{{text}}" on line {{lineNumber}}, column {{columnName}}. Write them as day/month/year.',
+    tooManyInvalidRows:
+      'More than {{max, integer}} rows have errors, starting at line {{lineNumber}}, column {{columnName}}.',
     unclosedQuote:
       'A quotation mark on line {{lineNumber}} is never closed. The file may have been cut short.',
     misplacedQuote:
@@ -78,10 +80,29 @@ export const spreadsheets = {
     yearOutOfRange: '"{{text}}" is not between the years {{min}} and {{max}}.',
     notTime: '"{{text}}" is not a time. Write it as 09:05.',
     unknownCode: '"{{text}}" is not one of {{codes}}.',
+    convertedText:
+      'The spreadsheet program turned this value into "{{text}}". Format the column as text and type it again.',
+    missingCoordinate: 'A location needs both a latitude and a longitude.',
+    eliminatedWithoutCategory:
+      'This total does not say which deposits were eliminated. Fill in the columns Eliminated A1 to Eliminated E.',
+    eliminatedTotalMismatch: 'The eliminated deposits of each category add up to {{expected}}.',
+    missingTubeStart: 'This row has samples, so it needs the number of the first one.',
+    tubeCountMismatch: 'From the first sample to the last, the number of tubes is {{expected}}.',
+    tooManyTubes: 'A row can have at most {{max}} tubes.',
+    positivesAboveSamples: 'There are more positive samples than samples.',
+    editedSamples:
+      'Samples cannot be changed in an exported file. Undo the change, and make it in Tubito.',
+    eggsWithoutPaddle: 'A lost ovitrap or a closed house cannot have eggs.',
     extraCells:
       'This row has more cells than there are columns. Put quotation marks around any value that contains the separator.',
     damagedMergeData:
       'This cell was changed after the export, or comes from a newer version of Tubito. Export the file again.',
     truncated: 'The file ends here, in the middle of a row. It may have been cut short.',
+  },
+  conflicts: {
+    visit: 'Line {{lineNumber}} has the same visit with another value here.',
+    property: 'Line {{lineNumber}} has the same property with another value here.',
+    workDay: 'Line {{lineNumber}} has the same work day with another value here.',
+    reading: 'Line {{lineNumber}} has the same ovitrap and date with another value here.',
   },
 };

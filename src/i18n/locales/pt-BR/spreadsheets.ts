@@ -45,9 +45,6 @@ export const spreadsheets: Translations['spreadsheets'] = {
     deletedVisits: 'Tubito: visitas excluídas',
   },
   fileErrors: {
-    empty: 'Este arquivo está vazio.',
-    notUtf8:
-      'Não foi possível ler os acentos deste arquivo. Abra-o em um programa de planilhas, salve como "CSV UTF-8" e importe de novo.',
     unknownHeaders:
       'Este arquivo não é um backup nem uma planilha de visitas, imóveis ou leituras de ovitrampas: nenhuma linha tem os nomes das colunas, como Bairro, Logradouro e Número.',
     missingColumns: {
@@ -59,6 +56,11 @@ export const spreadsheets: Translations['spreadsheets'] = {
     duplicateHeader:
       'A linha {{lineNumber}} tem a mesma coluna duas vezes: "{{firstName}}" e "{{secondName}}". Remova ou renomeie uma delas.',
     noRows: 'Este arquivo tem os nomes das colunas, mas nenhuma linha abaixo deles.',
+    missingBlock: 'Esta lista não tem a coluna Quarteirão. Informe um quarteirão para os imóveis.',
+    monthFirstDates:
+      'As datas deste arquivo estão com o mês antes do dia, como "{{text}}" na linha {{lineNumber}}, coluna {{columnName}}. Escreva como dia/mês/ano.',
+    tooManyInvalidRows:
+      'Mais de {{max, integer}} linhas têm erros, a partir da linha {{lineNumber}}, coluna {{columnName}}.',
     unclosedQuote:
       'As aspas abertas na linha {{lineNumber}} não foram fechadas. O arquivo pode estar incompleto.',
     misplacedQuote:
@@ -80,10 +82,29 @@ export const spreadsheets: Translations['spreadsheets'] = {
     yearOutOfRange: '"{{text}}" não está entre os anos {{min}} e {{max}}.',
     notTime: '"{{text}}" não é um horário. Escreva como 09:05.',
     unknownCode: '"{{text}}" não é uma destas opções: {{codes}}.',
+    convertedText:
+      'O programa de planilhas transformou este valor em "{{text}}". Formate a coluna como texto e digite de novo.',
+    missingCoordinate: 'A localização precisa de latitude e longitude.',
+    eliminatedWithoutCategory:
+      'Este total não diz quais depósitos foram eliminados. Preencha as colunas Eliminados A1 a Eliminados E.',
+    eliminatedTotalMismatch: 'A soma dos eliminados de cada tipo de depósito dá {{expected}}.',
+    missingTubeStart: 'Esta linha tem amostras, então precisa do número da amostra inicial.',
+    tubeCountMismatch: 'Da amostra inicial até a final, o total de tubitos é {{expected}}.',
+    tooManyTubes: 'Uma linha pode ter no máximo {{max}} tubitos.',
+    positivesAboveSamples: 'Há mais amostras positivas do que amostras coletadas.',
+    editedSamples:
+      'Não dá para alterar as amostras em um arquivo exportado. Desfaça a alteração e faça-a no Tubito.',
+    eggsWithoutPaddle: 'Ovitrampa perdida ou casa fechada não pode ter ovos.',
     extraCells:
       'Esta linha tem mais células do que colunas. Coloque entre aspas os valores que contêm o separador.',
     damagedMergeData:
       'Esta célula foi alterada depois da exportação, ou veio de uma versão mais nova do Tubito. Exporte o arquivo de novo.',
     truncated: 'O arquivo termina aqui, no meio de uma linha. Ele pode estar incompleto.',
+  },
+  conflicts: {
+    visit: 'A linha {{lineNumber}} tem a mesma visita com outro valor aqui.',
+    property: 'A linha {{lineNumber}} tem o mesmo imóvel com outro valor aqui.',
+    workDay: 'A linha {{lineNumber}} tem o mesmo dia de trabalho com outro valor aqui.',
+    reading: 'A linha {{lineNumber}} tem a mesma ovitrampa e data com outro valor aqui.',
   },
 };

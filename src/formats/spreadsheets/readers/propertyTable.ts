@@ -1,0 +1,95 @@
+import type {PropertyType} from '../../../domain/codes';
+import {NO_LOCATION} from '../../../domain/location';
+import {fillProperty} from '../../../domain/merge/fillMissingValues';
+import {createPropertyIdDeriver} from '../../../domain/merge/naturalKeys';
+import {createEmptyRecordSet, type Property} from '../../../domain/records';
+import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
+import {MissingBlockError} from '../MissingBlockError';
+import type {ReadOptions, RowCollector, TableFormat} from '../table/TableFormat';
+import type {TableRow} from '../table/TableRow';
+import {assertAddressUnconverted, readAddress, readCoordinates} from './readAddress';
+import {assertSameValues, type NumberedRow} from './rowConflicts';
+
+const {
+  neighbourhood,
+  block,
+  street,
+  number,
+  side,
+  propertyType,
+  residentCount,
+  latitude,
+  longitude,
+} = PROPERTY_COLUMNS;
+
+const VALUE_COLUMNS = [side, propertyType, residentCount, latitude, longitude];
+const DEFAULT_PROPERTY_TYPE: PropertyType = 'R';
+
+/** The fields that a row without merge data does not state. Any edit is later than the epoch. */
+export const PROPERTY_DEFAULTS = {
+  ...NO_LOCATION,
+  residentCount: null,
+  isActive: true,
+  createdAt: 0,
+  updatedAt: 0,
+  deletedAt: null,
+} satisfies Partial<Property>;
+
+/** Returns the first row of an address with the values that only the later `row` states. */
+function combineRows(
+  earlierRow: NumberedRow<PropertyRow>,
+  row: TableRow,
+  property: Property,
+): NumberedRow<PropertyRow> {
+  const statedColumns = VALUE_COLUMNS.filter(
+    column => column.getValue(earlierRow) !== null && row.getText(column) !== '',
+  );
+  assertSameValues('property', statedColumns, earlierRow, {property});
+  return {...earlierRow, property: {...fillProperty(earlierRow.property, property), updatedAt: 0}};
+}
+
+function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
+  const derivePropertyId = createPropertyIdDeriver();
+  const rowsById = new Map<string, NumberedRow<PropertyRow>>();
+  return {
+    addRow(row) {
+      if (!row.hasColumn(block) && !defaultBlock) {
+        throw new MissingBlockError();
+      }
+      assertAddressUnconverted(row);
+      const address = readAddress(row, defaultBlock);
+      // The id is derived before the other cells are read, so an invalid `s/n` row keeps its index.
+      const id = derivePropertyId(address);
+      const property: Property = {
+        ...PROPERTY_DEFAULTS,
+        ...address,
+        id,
+        side: row.read(side),
+        type: row.getText(propertyType) === '' ? DEFAULT_PROPERTY_TYPE : row.read(propertyType),
+        residentCount: row.read(residentCount),
+        ...readCoordinates(row, PROPERTY_COLUMNS),
+      };
+      const earlierRow = rowsById.get(id);
+      rowsById.set(
+        id,
+        earlierRow
+          ? combineRows(earlierRow, row, property)
+          : {lineNumber: row.lineNumber, property},
+      );
+    },
+    getContent: () => ({
+      recordsWithoutIds: {
+        ...createEmptyRecordSet(),
+        properties: Array.from(rowsById.values(), row => row.property),
+      },
+    }),
+  };
+}
+
+export const PROPERTY_TABLE: TableFormat = {
+  kind: 'PROPERTIES',
+  columns: Object.values(PROPERTY_COLUMNS),
+  listRequiredColumns: () => [neighbourhood, street, number],
+  identifyingColumns: [neighbourhood, block, street, number],
+  createCollector: createPropertyCollector,
+};

@@ -1,0 +1,40 @@
+import type {Message} from '../../../i18n/messages';
+import {detectDateOrder} from '../cells/dateCells';
+import {createFileError} from '../fileErrors';
+import {memoize} from '../memoize';
+import {getColumnName, type TableHeader} from './findHeader';
+import type {TableRow} from './TableRow';
+
+interface DateOrderCheck {
+  addRow(row: TableRow): void;
+  /** Rejects the file when its dates fit only month first: `03/08` would be a wrong valid row. */
+  assertDayFirst(): void;
+}
+
+export function createDateOrderCheck(header: TableHeader): DateOrderCheck {
+  const getDateOrder = memoize(detectDateOrder);
+  const columnStates = header.format.columns
+    .filter(column => column.type === 'date')
+    .map(column => ({column, isDayFirst: false, monthFirstCell: undefined as Message['values']}));
+  return {
+    addRow(row) {
+      for (const state of columnStates) {
+        const text = row.getText(state.column);
+        const dateOrder = getDateOrder(text);
+        if (dateOrder === 'DAY_FIRST') {
+          state.isDayFirst = true;
+        } else if (dateOrder === 'MONTH_FIRST' && !state.monthFirstCell) {
+          const columnName = getColumnName(header, state.column);
+          state.monthFirstCell = {text, lineNumber: row.lineNumber, columnName};
+        }
+      }
+    },
+    assertDayFirst() {
+      for (const {isDayFirst, monthFirstCell} of columnStates) {
+        if (monthFirstCell && !isDayFirst) {
+          throw createFileError('monthFirstDates', monthFirstCell);
+        }
+      }
+    },
+  };
+}
