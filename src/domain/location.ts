@@ -7,7 +7,7 @@ export interface LocationFix extends Coordinates {
 }
 
 const MAX_FIX_AGE_MS = 2 * 60 * 1000;
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 const RECENT_FIX_WINDOW_MS = 10 * 1000;
 
 export const NO_LOCATION: RecordLocation = {
