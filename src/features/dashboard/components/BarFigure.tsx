@@ -31,7 +31,7 @@ export function BarFigure({
     <View style={styles.figure}>
       <InlineStack>
         {icon}
-        <AppText variant="bodyMedium" numberOfLines={2} style={styles.fill}>
+        <AppText variant="bodyMedium" style={styles.fill}>
           {title}
         </AppText>
         <AppText variant="bodyStrong">{valueText}</AppText>

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {Indicators} from '../../../../domain/indicators/computeIndicators';
 import {
   ALERT_THRESHOLD_PERCENT,
@@ -36,17 +35,15 @@ export function InfestationCard({indicators}: InfestationCardProps): ReactElemen
   );
   return (
     <SurfaceCard title={t('terms.indices.buildingInfestationIndex')}>
-      <View>
-        <RatedFigure pill={!hasMixedActivities && riskPill}>
-          <IndexFigure isHeadline indexName="buildingInfestationIndex" indicators={indicators} />
-        </RatedFigure>
-        <Footnote>
-          {t('dashboard.positiveOfInspected', {
-            positive: t('dashboard.positive', {count: indicators.positivePropertyCount}),
-            count: indicators.inspectedPropertyCount,
-          })}
-        </Footnote>
-      </View>
+      <RatedFigure
+        detail={t('dashboard.positiveOfInspected', {
+          positive: t('dashboard.positive', {count: indicators.positivePropertyCount}),
+          count: indicators.inspectedPropertyCount,
+        })}
+        pill={!hasMixedActivities && riskPill}
+      >
+        <IndexFigure isHeadline indexName="buildingInfestationIndex" indicators={indicators} />
+      </RatedFigure>
       {hasMixedActivities && (
         <RatedFigure pill={riskPill}>
           <IndexFigure indexName="surveyInfestationIndex" indicators={indicators} />

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {Indicators} from '../../../../domain/indicators/computeIndicators';
 import {isPendingGoalMet, PENDING_GOAL_PERCENT} from '../../../../domain/indicators/pendingGoal';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
@@ -33,14 +32,12 @@ export function PendingIndexCard({indicators}: PendingIndexCardProps): ReactElem
 
   return (
     <SurfaceCard title={t('dashboard.indices.pendingIndex')}>
-      <View>
-        <RatedFigure pill={pendingIndex !== null && renderGoalPill(pendingIndex)}>
-          <IndexFigure isHeadline indexName="pendingIndex" indicators={indicators} />
-        </RatedFigure>
-        <Footnote>
-          {t('dashboard.pending.detail', {pendingPropertyCount, count: visitedPropertyCount})}
-        </Footnote>
-      </View>
+      <RatedFigure
+        detail={t('dashboard.pending.detail', {pendingPropertyCount, count: visitedPropertyCount})}
+        pill={pendingIndex !== null && renderGoalPill(pendingIndex)}
+      >
+        <IndexFigure isHeadline indexName="pendingIndex" indicators={indicators} />
+      </RatedFigure>
       {pendingIndex !== null && <ThresholdGauge bands={GOAL_BANDS} value={pendingIndex} />}
     </SurfaceCard>
   );
