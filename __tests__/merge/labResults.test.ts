@@ -37,6 +37,16 @@ describe('lab results in files with ids', () => {
     expect(await readSamples(database)).toMatchObject([{tubeStart: 8, isPositive: true}]);
   });
 
+  it("keeps the supervisor's result when the agent enters the same tube as a new sample", async () => {
+    const database = await openTestDatabase(
+      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+    );
+
+    await importSources(database, buildSource(withSample({id: 'new-sample'}, TEST_NOW + 1)));
+
+    expect(await readSamples(database)).toMatchObject([{id: 'new-sample', isPositive: true}]);
+  });
+
   it('takes a result from an older version of the visit', async () => {
     const database = await openTestDatabase(withSample({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1));
 

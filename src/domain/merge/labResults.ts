@@ -22,9 +22,20 @@ function takeLaterResults(visit: Visit, findCounterpart: CounterpartFinder): Vis
   return isChanged ? {...visit, samples} : visit;
 }
 
-/** Gives each sample of `visit` the result that it has in `otherVersion`, where that is later. */
+/**
+ * Gives each sample of `visit` the result that it has in `otherVersion`, where that is later.
+ * A sample that was removed and entered again has a new id, so it is recognised by its tubes.
+ */
 export function mergeLabResults(visit: Visit, otherVersion: Visit): Visit {
-  return takeLaterResults(visit, sample => otherVersion.samples.find(({id}) => id === sample.id));
+  const isRemoved = (other: Sample): boolean => visit.samples.every(({id}) => id !== other.id);
+  return takeLaterResults(
+    visit,
+    ({id, tubeStart, tubeEnd}) =>
+      otherVersion.samples.find(other => other.id === id) ??
+      otherVersion.samples.find(
+        other => other.tubeStart === tubeStart && other.tubeEnd === tubeEnd && isRemoved(other),
+      ),
+  );
 }
 
 /**
