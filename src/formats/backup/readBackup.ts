@@ -55,7 +55,8 @@ function createTableDecoder(
     const {getKey} = TABLE_FORMATS[tableName];
     const decodeRow = createRowDecoder(tableName, tables[tableName].columns);
     const rowsByKey = new Map<string, BackupRows[typeof tableName]>();
-    for (const values of tables[tableName].rows) {
+    // Emptying the table lets its parsed rows be collected while the next one is decoded.
+    for (const values of tables[tableName].rows.splice(0)) {
       const row = decodeRow(values);
       if (!row) {
         throw createBackupError('invalidRecord', `${tableName} row ${rowsByKey.size} is invalid`);

@@ -6,6 +6,7 @@ import {ScreenFrame} from '../../../shared/components/layout/ScreenFrame';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {CenteredMessage} from '../../../shared/components/ui/CenteredMessage';
 import {getUserMessage} from '../../../shared/utils/errors';
+import {useDatabaseRestore} from '../hooks/useDatabaseRestore';
 
 interface DatabaseErrorScreenProps {
   error: unknown;
@@ -15,14 +16,42 @@ interface DatabaseErrorScreenProps {
 
 export function DatabaseErrorScreen({error, onRetry}: DatabaseErrorScreenProps): ReactElement {
   const {t} = useTranslation();
-  const message =
-    error instanceof DatabaseOpenError
-      ? t(`backup.databaseError.causes.${error.failure}`)
-      : translateMessage(t, getUserMessage(error));
+  const {restoreAction, resetAction} = useDatabaseRestore(onRetry);
+  const failure = error instanceof DatabaseOpenError ? error.failure : null;
+  const message = failure
+    ? t(`backup.databaseError.causes.${failure}`)
+    : translateMessage(t, getUserMessage(error));
+  // A newer database is intact, and so is one that a full disk kept from opening.
+  const canReplace = failure !== null && failure !== 'NEWER_VERSION';
+  const isReplacing = restoreAction.isRunning || resetAction.isRunning;
+
+  const footer = (
+    <>
+      <ActionButton label={t('common.actions.retry')} isDisabled={isReplacing} onPress={onRetry} />
+      {canReplace && (
+        <>
+          <ActionButton
+            label={t('setup.restore')}
+            variant="secondary"
+            isBusy={restoreAction.isRunning}
+            isDisabled={resetAction.isRunning}
+            onPress={restoreAction.runAction}
+          />
+          <ActionButton
+            label={t('backup.startAgain.action')}
+            variant="text"
+            isBusy={resetAction.isRunning}
+            isDisabled={restoreAction.isRunning}
+            onPress={resetAction.runAction}
+          />
+        </>
+      )}
+    </>
+  );
   return (
-    <ScreenFrame footer={<ActionButton label={t('common.actions.retry')} onPress={onRetry} />}>
+    <ScreenFrame footer={footer}>
       <CenteredMessage
-        icon="key-outline"
+        icon={failure === 'KEY_MISSING' ? 'key-outline' : 'alert-circle-outline'}
         tone="danger"
         title={t('backup.databaseError.title')}
         message={message}

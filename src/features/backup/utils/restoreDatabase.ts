@@ -1,0 +1,26 @@
+import {applyMergePlan} from '../../../database/merge/applyMergePlan';
+import {planMerge} from '../../../database/merge/planMerge';
+import {replaceUnreadableDatabase, type StorageServices} from '../../../database/openDatabase';
+import type {ImportSource} from '../../../domain/merge/ImportSource';
+import {scaleProgress, type ProgressReporter} from '../../../shared/utils/progress';
+
+const PLAN_FRACTION = 0.2;
+
+/** Sets the unreadable database aside and fills a new one from `backup`. It leaves that closed. */
+export async function restoreDatabase(
+  services: StorageServices,
+  backup: ImportSource,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const database = await replaceUnreadableDatabase(services);
+  try {
+    const plan = await planMerge(
+      database,
+      [backup],
+      scaleProgress(reportProgress, 0, PLAN_FRACTION),
+    );
+    await applyMergePlan(database, plan, scaleProgress(reportProgress, PLAN_FRACTION, 1));
+  } finally {
+    await database.destroy();
+  }
+}
