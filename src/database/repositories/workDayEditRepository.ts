@@ -7,6 +7,7 @@ import {UserFacingError} from '../../shared/utils/errors';
 import {findWorkDayVisits} from '../records/visitRecords';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
+import {listDrafts} from './draftRepository';
 import {getSettings} from './settingsRepository';
 import {moveVisit} from './visitRepository';
 import {
@@ -47,6 +48,23 @@ export function updateWorkDay(
   });
 }
 
+async function assertWorkDayEmpty(database: Database, workDayId: string): Promise<void> {
+  const visits = await findWorkDayVisits(database, [workDayId]);
+  if (visits.length > 0) {
+    throw new UserFacingError(`workDayId "${workDayId}" has ${visits.length} live visits`, {
+      key: 'workDays.errors.hasVisits',
+    });
+  }
+  const hasDraft = (await listDrafts(database)).some(
+    ({routeParams = {}}) => 'workDayId' in routeParams && routeParams.workDayId === workDayId,
+  );
+  if (hasDraft) {
+    throw new UserFacingError(`A visit draft refers to workDayId "${workDayId}"`, {
+      key: 'workDays.errors.hasDraft',
+    });
+  }
+}
+
 export function deleteWorkDay(
   database: Database,
   workDayId: string,
@@ -54,12 +72,7 @@ export function deleteWorkDay(
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
     const workDay = await getWorkDay(transaction, workDayId);
-    const visits = await findWorkDayVisits(transaction, [workDayId]);
-    if (visits.length > 0) {
-      throw new UserFacingError(`workDayId "${workDayId}" has ${visits.length} live visits`, {
-        key: 'workDays.errors.hasVisits',
-      });
-    }
+    await assertWorkDayEmpty(transaction, workDayId);
     await saveWorkDayChanges(transaction, workDay, {deletedAt: now}, now);
   });
 }

@@ -28,5 +28,10 @@ export function useAppLock(): {isLocked: boolean; unlockApp(): void} {
   );
   useAppStateChange(handleAppStateChange);
 
-  return {isLocked: hasPin && isLocked, unlockApp: () => setIsLocked(false)};
+  // Deleting all data from the lock removes the PIN.
+  if (isLocked && !hasPin) {
+    setIsLocked(false);
+  }
+
+  return {isLocked, unlockApp: () => setIsLocked(false)};
 }

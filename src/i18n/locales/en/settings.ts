@@ -3,7 +3,7 @@ export const settings = {
   identification: {
     title: 'Identification',
     defaultCycle: 'Default for new work days',
-    stateCode: 'State (UF)',
+    stateCode: 'State',
     unknownState: 'Enter the state’s two letters, such as MG.',
     note: 'These details are printed in the header of your bulletins.',
     saved: 'Identification saved',

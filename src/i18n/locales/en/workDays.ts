@@ -65,6 +65,7 @@ export const workDays = {
   },
   errors: {
     hasVisits: 'This work day has visits. Move or delete them first.',
+    hasDraft: 'This work day has an unsaved visit. Resume or discard it on the first screen.',
     notFound: 'This work day was deleted.',
   },
 };
