@@ -41,6 +41,9 @@ const TAP_RADIUS = 24;
 const HALO_RADIUS_M = 250;
 const MIN_HALO_RADIUS = 32;
 const MAX_HALO_RADIUS = 80;
+/** Halos that stand closer than this fraction of their radius would add up to a solid colour. */
+const HALO_CELL_RATIO = 0.7;
+const MIN_MARKER_DISTANCE = MARKER_DIAMETER + 4;
 /** With less map area than this per point, markers would hide the heat overlay. */
 const MIN_AREA_PER_MARKER = 2_000;
 const CROWDED_MARKER_COUNT = 5;
@@ -70,7 +73,7 @@ function selectMarkers(candidates: readonly ProjectedPoint[], maxCount: number):
     if (markers.length === maxCount) {
       break;
     }
-    if (markers.every(marker => getDistance(marker, candidate) > MARKER_DIAMETER)) {
+    if (markers.every(marker => getDistance(marker, candidate) >= MIN_MARKER_DISTANCE)) {
       markers.push(candidate);
     }
   }
@@ -98,7 +101,7 @@ export function computeMapLayers(
   );
   return {
     dots,
-    halos: selectHalos(dots, MIN_HALO_RADIUS),
+    halos: selectHalos(dots, Math.max(MIN_HALO_RADIUS, haloRadius * HALO_CELL_RATIO)),
     haloRadius,
     markers: isCrowded
       ? selectMarkers([...selectedDots, ...visibleDots], CROWDED_MARKER_COUNT)

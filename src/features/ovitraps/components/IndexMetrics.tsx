@@ -26,15 +26,18 @@ export function IndexMetrics({indices}: IndexMetricsProps): ReactElement {
     <View style={styles.container}>
       <View style={styles.metrics}>
         <Metric
-          label={t('ovitraps.indices.positivity')}
+          label="IPO"
+          detail={t('ovitraps.indices.positivity')}
           value={formatPercentage(indices.ovitrapPositivityIndex, language)}
         />
         <Metric
-          label={t('ovitraps.indices.eggDensity')}
+          label="IDO"
+          detail={t('ovitraps.indices.eggDensity')}
           value={formatIndex(indices.eggDensityIndex, language)}
         />
         <Metric
-          label={t('ovitraps.indices.vectorDensity')}
+          label="IDV"
+          detail={t('ovitraps.indices.vectorDensity')}
           value={formatIndex(indices.vectorDensityIndex, language)}
         />
       </View>

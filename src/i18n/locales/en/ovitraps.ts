@@ -15,9 +15,9 @@ export const ovitraps = {
   statuses: {OK: 'Normal', LOST: 'Lost', DRY: 'Dry', REMOVED: 'Removed', CLOSED: 'House closed'},
   indices: {
     summary: 'IPO {{positivity}} · IDO {{density}}',
-    positivity: 'Positivity (IPO)',
-    eggDensity: 'Density (IDO)',
-    vectorDensity: 'Mean (IDV)',
+    positivity: 'Positivity',
+    eggDensity: 'Egg density',
+    vectorDensity: 'Mean count',
     basis_zero: 'No counts in this period',
     basis_one: '{{positiveCount}} of {{count}} reading with eggs',
     basis_other: '{{positiveCount, integer}} of {{count, integer}} readings with eggs',

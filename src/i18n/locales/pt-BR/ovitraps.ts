@@ -23,9 +23,9 @@ export const ovitraps: Translations['ovitraps'] = {
   },
   indices: {
     summary: 'IPO {{positivity}} · IDO {{density}}',
-    positivity: 'Positividade (IPO)',
-    eggDensity: 'Densidade (IDO)',
-    vectorDensity: 'Média (IDV)',
+    positivity: 'Positividade',
+    eggDensity: 'Densidade',
+    vectorDensity: 'Média',
     basis_zero: 'Nenhuma contagem neste período',
     basis_one: '{{positiveCount}} de {{count}} leitura com ovos',
     basis_other: '{{positiveCount, integer}} de {{count, integer}} leituras com ovos',

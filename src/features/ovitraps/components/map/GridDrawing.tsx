@@ -36,8 +36,8 @@ export const GridDrawing = memo(function GridDrawingContent({
       <Defs>
         {EGG_BANDS.map(({band}) => (
           <RadialGradient key={band} id={`halo-${band}`}>
-            <Stop offset={0} stopColor={eggBandColors[band]} stopOpacity={0.5} />
-            <Stop offset={0.55} stopColor={eggBandColors[band]} stopOpacity={0.2} />
+            <Stop offset={0} stopColor={eggBandColors[band]} stopOpacity={0.45} />
+            <Stop offset={0.55} stopColor={eggBandColors[band]} stopOpacity={0.16} />
             <Stop offset={1} stopColor={eggBandColors[band]} stopOpacity={0} />
           </RadialGradient>
         ))}

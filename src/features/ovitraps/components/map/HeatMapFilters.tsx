@@ -26,13 +26,15 @@ export function HeatMapFilters({heatMap}: HeatMapFiltersProps): ReactElement {
   const isStreetMapVisible = streetMap.status === 'VISIBLE';
   return (
     <ChipBar>
-      <Chip
-        label={periodName}
-        accessibilityLabel={`${t('ovitraps.map.period')}: ${periodName}`}
-        trailingIcon="chevron-down"
-        isSelected={week !== null}
-        onPress={() => setIsChoosingWeek(true)}
-      />
+      {(weekOptions.length > 0 || week !== null) && (
+        <Chip
+          label={periodName}
+          accessibilityLabel={`${t('ovitraps.map.period')}: ${periodName}`}
+          trailingIcon="chevron-down"
+          isSelected={week !== null}
+          onPress={() => setIsChoosingWeek(true)}
+        />
+      )}
       {streetMap.status !== 'UNAVAILABLE' && (
         <Chip
           role="checkbox"
