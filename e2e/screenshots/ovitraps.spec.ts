@@ -27,6 +27,10 @@ defineScreenshots('ovitrap list', async context => {
   await expect(preview.getButton(FIRST_ROW)).toBeVisible();
   await captureAllWidths('ovitraps-list');
 
+  await preview.pressButton(t('ovitraps.files.title'));
+  await captureState('ovitraps-files');
+  await preview.pressButton(t('common.actions.close'));
+
   await preview.enterText(t('ovitraps.list.search'), 'xyz');
   await captureState('ovitraps-no-results');
   await preview.pressButton(t('common.actions.clearSearch'));

@@ -1,0 +1,69 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {pressButton, selectOption} from '../../test/interactions';
+import {buildCountedOvitraps, openOvitraps} from '../../test/ovitrapScenarios';
+
+async function openFilesMenu(seedData = buildCountedOvitraps([142])) {
+  const {services} = await openOvitraps(seedData);
+  await pressButton('Import and export');
+  return services;
+}
+
+async function waitForSharedFile({shareSheet}) {
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  return shareSheet.sharedFiles[0];
+}
+
+describe('the ovitrap files menu', () => {
+  it('shares the readings as CSV', async () => {
+    const services = await openFilesMenu();
+
+    await pressButton(/Export CSV/);
+
+    expect((await waitForSharedFile(services)).text).toMatch(/OV-1;.*;142/);
+  });
+
+  it('shares the readings as XLSX', async () => {
+    const services = await openFilesMenu();
+
+    await pressButton(/Export XLSX/);
+
+    expect((await waitForSharedFile(services)).name).toMatch(/\.xlsx$/);
+  });
+
+  it('shares the sheet of the chosen week as a PDF', async () => {
+    const services = await openFilesMenu();
+    await pressButton(/Weekly sheet/);
+
+    await selectOption('Week 10 of 2027');
+
+    expect(await waitForSharedFile(services)).toMatchObject({
+      mimeType: 'application/pdf',
+      text: expect.stringContaining('OV-1'),
+    });
+  });
+
+  it('names a full disk as the cause of a failed export', async () => {
+    const services = await openFilesMenu();
+    services.faults.add('FULL_DISK');
+
+    await pressButton(/Export CSV/);
+
+    expect(await screen.findByText(/This phone is out of storage/)).toBeOnTheScreen();
+  });
+
+  it('shows no error when the share sheet is cancelled', async () => {
+    const {shareSheet} = await openFilesMenu();
+    shareSheet.shareFiles.mockResolvedValue(false);
+
+    await pressButton(/Export CSV/);
+
+    await waitFor(() => expect(shareSheet.shareFiles).toHaveBeenCalled());
+    expect(screen.getByRole('button', {name: 'Import and export'})).toBeOnTheScreen();
+  });
+
+  it('offers no export before the first reading', async () => {
+    await openFilesMenu(buildCountedOvitraps([]));
+
+    expect(screen.queryByRole('button', {name: /Export CSV/})).toBeNull();
+  });
+});
