@@ -2,7 +2,7 @@ import type {BulletinContent} from '../src/domain/bulletins/bulletinContent';
 import type {Language} from '../src/domain/codes';
 import type {Property, Visit, VisitWithProperty, WorkDay} from '../src/domain/records';
 import {createTranslator} from '../src/i18n/translation';
-import {buildProperty, buildVisit, buildWorkDay, TEST_NOW} from './factories';
+import {buildProperty, buildTreatment, buildVisit, buildWorkDay, TEST_NOW} from './factories';
 
 export type VisitOverrides = Partial<Visit> & {property?: Partial<Property>};
 
@@ -32,6 +32,10 @@ export function buildBulletinContent(
     }),
   );
   return {workDay, visits, stateCode: null};
+}
+
+export function buildLarvicideVisit(larvicideProduct: string, larvicideGrams: number) {
+  return {treatment: buildTreatment({larvicideProduct, larvicideGrams})};
 }
 
 export function repeatVisit(visitCount: number, overrides: VisitOverrides = {}): VisitOverrides[] {

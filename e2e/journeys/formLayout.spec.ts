@@ -3,7 +3,7 @@ import {LANGUAGES} from '../../src/domain/codes';
 import type {PdfDocument} from '../../src/services/pdf/renderPdf';
 import {buildBulletinContent} from '../../test/bulletinFixtures';
 import {buildTreatment} from '../../test/factories';
-import {buildFormDocuments, buildLargestContent, LONG_TEXT_MARKER} from '../support/formDocuments';
+import {buildFormDocuments, buildLargestContent, LONG_TEXT_MARKER} from '../../test/formDocuments';
 
 /** The width of the iOS page, and a height that leaves a margin within it. */
 const IOS_LIMITS = {landscape: {width: 1052, height: 700}, portrait: {width: 743, height: 1000}};

@@ -50,12 +50,6 @@ function selectWorkDays(
   return week ? query.where('date', '>=', week.startDate).where('date', '<=', week.endDate) : query;
 }
 
-export async function listAgentNames(database: Database): Promise<string[]> {
-  const query = selectWorkDays(database, null).select('agentName');
-  const rows = await query.groupBy('agentKey').orderBy('agentKey').execute();
-  return rows.map(row => row.agentName);
-}
-
 export async function listWeekWorkDayIds(
   database: Database,
   week: EpidemiologicalWeek,

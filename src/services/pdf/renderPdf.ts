@@ -4,7 +4,7 @@ import type {Services} from '../Services';
 import type {PageOrientation, RenderedPdf} from './PdfRenderer';
 
 /** Above the 30 s after which the native renderer reports its own timeout. */
-export const RENDER_TIMEOUT_MS = 40_000;
+const RENDER_TIMEOUT_MS = 40_000;
 
 export interface PdfDocument {
   html: string;

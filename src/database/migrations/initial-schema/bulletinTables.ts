@@ -16,6 +16,7 @@ export const BULLETIN_STATEMENTS = [
   ) strict, without rowid`,
   // Deposit counts, treatments and new samples are written with their visit, so need no trigger.
   createInvalidationTrigger('visitInserted', 'insert on visits', 'workDayId = new.workDayId'),
+  createInvalidationTrigger('visitDeleted', 'delete on visits', 'workDayId = old.workDayId'),
   createInvalidationTrigger(
     'visitUpdated',
     'update on visits',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
+import {listAgentNames} from '../../../database/indicators/loadFilterOptions';
 import {
-  listAgentNames,
   listBulletinDays,
   type BulletinDay,
   type BulletinFilter,

@@ -1,19 +1,19 @@
-import type {BulletinContent} from '../../src/domain/bulletins/bulletinContent';
-import {listWeeklySummaries} from '../../src/domain/bulletins/weeklySummaries';
+import type {BulletinContent} from '../src/domain/bulletins/bulletinContent';
+import {listWeeklySummaries} from '../src/domain/bulletins/weeklySummaries';
 import {
   MAX_DEPOSIT_COUNT,
   MAX_EGG_COUNT,
   MAX_TEXT_LENGTH,
   MAX_TUBE_NUMBER,
-} from '../../src/config/limits';
-import {DEPOSIT_CATEGORIES, type Language} from '../../src/domain/codes';
-import {getEpidemiologicalWeek} from '../../src/domain/dates';
-import {buildFad01Document} from '../../src/formats/bulletins/fad01/buildFad01Document';
-import {buildFad07Document} from '../../src/formats/bulletins/fad07/buildFad07Document';
-import {buildLiraaDocument} from '../../src/formats/bulletins/liraa/buildLiraaDocument';
-import {buildOvitrapDocument} from '../../src/formats/bulletins/ovitrap/buildOvitrapDocument';
-import {buildBulletinContent, createPrintContext} from '../../test/bulletinFixtures';
-import {buildOvitrap, buildOvitrapReading, buildSample, buildTreatment} from '../../test/factories';
+} from '../src/config/limits';
+import {DEPOSIT_CATEGORIES, type Language} from '../src/domain/codes';
+import {getEpidemiologicalWeek} from '../src/domain/dates';
+import {buildFad01Document} from '../src/formats/bulletins/fad01/buildFad01Document';
+import {buildFad07Document} from '../src/formats/bulletins/fad07/buildFad07Document';
+import {buildLiraaDocument} from '../src/formats/bulletins/liraa/buildLiraaDocument';
+import {buildOvitrapDocument} from '../src/formats/bulletins/ovitrap/buildOvitrapDocument';
+import {buildBulletinContent, createPrintContext} from './bulletinFixtures';
+import {buildOvitrap, buildOvitrapReading, buildSample, buildTreatment} from './factories';
 
 /** Every text of the largest content has this word, and no label of a form does. */
 export const LONG_TEXT_MARKER = 'WENCESLAU';
@@ -50,11 +50,8 @@ function buildLargestVisit(index: number) {
   };
 }
 
-/** Two full sheets with every text and count at its limit, and 40 blocks and 80 products. */
-export function buildLargestContent(): BulletinContent {
-  const text = buildLongText('São');
-  const visits = Array.from({length: 40}, (_item, index) => buildLargestVisit(index));
-  return buildBulletinContent(visits, {
+export function fillHeaderTexts(text: string) {
+  return {
     municipality: text,
     neighbourhood: text,
     agentName: text,
@@ -63,6 +60,14 @@ export function buildLargestContent(): BulletinContent {
     localityCategory: text,
     zone: text,
     stratum: text,
+  };
+}
+
+/** Two full sheets with every text and count at its limit, and 40 blocks and 80 products. */
+export function buildLargestContent(): BulletinContent {
+  const visits = Array.from({length: 40}, (_item, index) => buildLargestVisit(index));
+  return buildBulletinContent(visits, {
+    ...fillHeaderTexts(buildLongText('São')),
     completedBlocks: visits.map(visit => visit.property.block),
   });
 }
