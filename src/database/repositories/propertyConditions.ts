@@ -59,14 +59,12 @@ export function isToRecover(workDay: WorkDay): PropertyCondition {
 }
 
 /** A positive result stands until the property is inspected in a later cycle. */
-export const IS_POSITIVE: PropertyCondition = sql`properties.id in (
-  select positiveVisit.propertyId from samples
-    cross join visits as positiveVisit on positiveVisit.id = samples.visitId
+export const IS_POSITIVE: PropertyCondition = sql`exists (
+  select 1 from visits as positiveVisit
+    cross join samples on samples.visitId = positiveVisit.id and samples.isPositive = 1
     cross join workDays as positiveDay on positiveDay.id = positiveVisit.workDayId
-  where samples.isPositive = 1 and positiveVisit.deletedAt is null and not exists (
-    select 1 from visits cross join workDays on workDays.id = visits.workDayId
-    where visits.propertyId = positiveVisit.propertyId
-      and visits.deletedAt is null and visits.pendingStatus = 'NONE'
+  where positiveVisit.propertyId = properties.id and positiveVisit.deletedAt is null and not exists (
+    select 1 ${PROPERTY_VISITS} and visits.pendingStatus = 'NONE'
       and (workDays.cycleYear, workDays.cycle) > (positiveDay.cycleYear, positiveDay.cycle)
   )
 )`;

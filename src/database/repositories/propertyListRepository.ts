@@ -133,11 +133,22 @@ function selectLastVisitIds(propertyIds: RawBuilder<string>): RawBuilder<string>
   )`;
 }
 
-function selectAttemptIds(propertyIds: RawBuilder<string>, workDay: WorkDay): RawBuilder<string> {
-  return sql`(
+/** Returns null for a filter that no particular visit explains. */
+function selectMatchingVisitIds(
+  propertyIds: RawBuilder<string>,
+  {filter, latestWorkDay}: PropertySearch,
+): RawBuilder<string> | null {
+  const liveVisitIds = sql`
     select visits.id from visits cross join workDays on workDays.id = visits.workDayId
-    where propertyId in ${propertyIds} and visits.deletedAt is null and ${isInRecoveryScope(workDay)}
-  )`;
+    where propertyId in ${propertyIds} and visits.deletedAt is null`;
+  if (filter === 'TO_RECOVER' && latestWorkDay) {
+    return sql`(${liveVisitIds} and ${isInRecoveryScope(latestWorkDay)})`;
+  }
+  if (filter === 'POSITIVE') {
+    return sql`(${liveVisitIds}
+      and exists (select 1 from samples where visitId = visits.id and isPositive = 1))`;
+  }
+  return null;
 }
 
 /** Returns one page of the Properties list. */
@@ -149,16 +160,14 @@ export async function searchProperties(
   const properties = await findMatchingProperties(database, search, range);
   const propertyIds = selectValues(properties.map(property => property.id));
   const lastVisits = await loadVisitSummaries(database, selectLastVisitIds(propertyIds));
-  const attempts =
-    search.filter === 'TO_RECOVER' && search.latestWorkDay
-      ? await loadVisitSummaries(database, selectAttemptIds(propertyIds, search.latestWorkDay))
-      : null;
+  const matchingVisitIds = selectMatchingVisitIds(propertyIds, search);
+  const matchingVisits = matchingVisitIds && (await loadVisitSummaries(database, matchingVisitIds));
   return properties.map(property => {
     const lastVisit = lastVisits.get(property.id)?.[0] ?? null;
     return {
       property,
       lastVisit,
-      recoveryAttempts: attempts?.get(property.id) ?? [],
+      matchingVisits: matchingVisits?.get(property.id) ?? [],
       isDue: isStrategicPointDue(property, lastVisit?.date, search.today),
     };
   });

@@ -19,7 +19,7 @@ export interface VisitSummary
 export interface PropertyListItem {
   property: Property;
   lastVisit: VisitSummary | null;
-  /** This cycle's closed and refused visits, the oldest first. Only TO_RECOVER reads them. */
-  recoveryAttempts: VisitSummary[];
+  /** The attempts under TO_RECOVER, or the positive visits under POSITIVE, the oldest first. */
+  matchingVisits: VisitSummary[];
   isDue: boolean;
 }

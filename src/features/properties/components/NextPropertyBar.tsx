@@ -10,6 +10,8 @@ import {RegisteredSuggestionPanel} from './RegisteredSuggestionPanel';
 interface NextPropertyBarProps {
   suggestion: Suggestion;
   workDay: WorkDay;
+  /** A change discards the number and type entered for a predicted property. */
+  latestVisitId: string | null;
   dataVersion: number | null;
   locationWatch: LocationWatch;
   canLeaveRecovery: boolean;
@@ -19,6 +21,7 @@ interface NextPropertyBarProps {
 export function NextPropertyBar({
   suggestion,
   workDay,
+  latestVisitId,
   dataVersion,
   locationWatch,
   canLeaveRecovery,
@@ -37,7 +40,7 @@ export function NextPropertyBar({
     case 'PREDICTED':
       return (
         <PredictedSuggestionPanel
-          key={JSON.stringify(suggestion.values)}
+          key={JSON.stringify([latestVisitId, suggestion.values])}
           predictedValues={suggestion.values}
           actions={actions}
         />

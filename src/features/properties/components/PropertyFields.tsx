@@ -48,7 +48,7 @@ export function PropertyFields({
         suggestions={neighbourhoods}
         nextFieldName="block"
       />
-      <Columns weights={[4, 3, 4]}>
+      <Columns>
         <TextField
           {...CODE_INPUT_PROPS}
           name="block"
@@ -59,6 +59,7 @@ export function PropertyFields({
           {...CODE_INPUT_PROPS}
           name="side"
           label={t('properties.form.side')}
+          placeholder={t('properties.form.optional')}
           nextFieldName="residentCount"
         />
         <TextField

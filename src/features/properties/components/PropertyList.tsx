@@ -16,6 +16,8 @@ import {RegisterAddressButton} from './RegisterAddressButton';
 /** Keeps the previous house in view above the suggestion, and a toast clear of it below. */
 const SUGGESTION_VIEW_POSITION = 0.5;
 
+const STICKY_HEADER_CONFIG = {useNativeDriver: false};
+
 interface PropertyListProps {
   /** Not empty. */
   items: readonly PropertyListItem[];
@@ -86,6 +88,7 @@ export function PropertyList({
       getItemType={entry => entry.kind}
       renderItem={renderEntry}
       stickyHeaderIndices={headerIndices}
+      stickyHeaderConfig={STICKY_HEADER_CONFIG}
       onLoad={() => setHasLayout(true)}
       onEndReached={onEndReached}
       ListFooterComponent={

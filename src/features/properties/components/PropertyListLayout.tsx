@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PropertyOverview} from '../../../database/repositories/propertyOverviewRepository';
-import type {PropertyFilter} from '../../../domain/properties/propertyList';
 import {Screen} from '../../../shared/components/layout/Screen';
 import {ScreenHeader} from '../../../shared/components/layout/ScreenHeader';
 import {CurrentLocationPill} from '../../../shared/components/location/CurrentLocationPill';
@@ -9,6 +8,7 @@ import {QueryContent} from '../../../shared/components/ui/QueryContent';
 import {SearchField} from '../../../shared/components/ui/SearchField';
 import {useLocationWatch} from '../../../shared/hooks/useLocationWatch';
 import {usePropertyList} from '../hooks/usePropertyList';
+import type {OverviewControls} from '../hooks/usePropertyOverview';
 import {EmptyListMessage} from './EmptyListMessage';
 import {NewPropertyButton} from './NewPropertyButton';
 import {NextPropertyBar} from './NextPropertyBar';
@@ -16,18 +16,16 @@ import {OpenWorkDayButton} from './OpenWorkDayButton';
 import {PropertyFilterChips} from './PropertyFilterChips';
 import {PropertyList} from './PropertyList';
 
-interface PropertyListLayoutProps {
+interface PropertyListLayoutProps extends OverviewControls {
   overview: PropertyOverview;
-  dataVersion: number | null;
-  filter: PropertyFilter;
-  onFilterChange(filter: PropertyFilter): void;
 }
 
 export function PropertyListLayout({
   overview,
   dataVersion,
   filter,
-  onFilterChange,
+  selectFilter,
+  leaveRecovery,
 }: PropertyListLayoutProps): ReactElement {
   const {t} = useTranslation();
   const {suggestion, latestWorkDay, recoveryCount} = overview;
@@ -55,18 +53,18 @@ export function PropertyListLayout({
         value={search.searchText}
         onChange={setSearchText}
       />
-      <PropertyFilterChips value={filter} recoveryCount={recoveryCount} onChange={onFilterChange} />
+      <PropertyFilterChips value={filter} recoveryCount={recoveryCount} onChange={selectFilter} />
     </ScreenHeader>
   );
   const footer =
     suggestion && latestWorkDay ? (
       <NextPropertyBar
-        key={overview.latestVisitId}
+        latestVisitId={overview.latestVisitId}
         suggestion={suggestion}
         workDay={latestWorkDay}
         dataVersion={dataVersion}
         locationWatch={locationWatch}
-        onLeaveRecovery={() => onFilterChange(filter === 'TO_RECOVER' ? 'ALL' : 'TO_VISIT')}
+        onLeaveRecovery={leaveRecovery}
         canLeaveRecovery={filter !== 'TO_RECOVER'}
       />
     ) : (
@@ -81,7 +79,7 @@ export function PropertyListLayout({
             <EmptyListMessage
               searchText={search.searchText.trim()}
               filter={filter}
-              onShowAll={() => onFilterChange('ALL')}
+              onShowAll={() => selectFilter('ALL')}
             />
           ) : (
             <PropertyList

@@ -5,6 +5,7 @@ import {formatStreetAddress} from '../../../domain/addresses';
 import type {LocalDate} from '../../../domain/dates';
 import {isSameCycleActivity, type CycleActivity} from '../../../domain/properties/coverage';
 import type {PropertyListItem} from '../../../domain/properties/propertyList';
+import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {PROPERTY_TYPE_ICONS} from '../../../shared/components/records/propertyTypeIcons';
 import {VisitResultPill} from '../../../shared/components/records/VisitResultPill';
 import {AppText} from '../../../shared/components/ui/AppText';
@@ -15,7 +16,7 @@ import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {joinDetails} from '../../../shared/utils/text';
 import {colors, sizes, spacing, tones} from '../../../theme';
-import {formatAttempt, formatLocation, formatVisitTime} from '../utils/rowFormats';
+import {formatLocation, formatVisitSummary, formatVisitTime} from '../utils/rowFormats';
 
 interface PropertyListRowProps {
   item: PropertyListItem;
@@ -29,7 +30,7 @@ export const PropertyListRow = memo(
     const {t} = useTranslation();
     const language = useLanguage();
     const navigation = useAppNavigation();
-    const {property, lastVisit, recoveryAttempts, isDue} = item;
+    const {property, lastVisit, matchingVisits, isDue} = item;
     const isEarlierResult =
       lastVisit !== null &&
       cycleActivity !== null &&
@@ -42,34 +43,34 @@ export const PropertyListRow = memo(
       >
         <Icon name={PROPERTY_TYPE_ICONS[property.type]} size={sizes.largeIcon} />
         <View style={styles.fill}>
-          <View style={styles.summary}>
-            <View style={styles.fill}>
-              <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
-                {formatStreetAddress(property)}
-              </AppText>
-              <AppText variant="caption" color={colors.secondaryText}>
-                {joinDetails([
-                  t(`terms.propertyTypes.${property.type}`),
-                  lastVisit && formatVisitTime(lastVisit, today, language),
-                ])}
-              </AppText>
-            </View>
-            <View style={styles.pills}>
-              <VisitResultPill
-                result={lastVisit?.result ?? null}
-                isMuted={isEarlierResult && lastVisit.result !== 'POSITIVE'}
-              />
-              {isDue && <TonePill tone="info" icon="alarm" label={t('properties.list.due')} />}
-            </View>
-          </View>
+          <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
+            {formatStreetAddress(property)}
+          </AppText>
+          <InlineStack gap={spacing.xs}>
+            <AppText variant="caption" color={colors.secondaryText} style={styles.fill}>
+              {joinDetails([
+                t(`terms.propertyTypes.${property.type}`),
+                lastVisit && formatVisitTime(lastVisit, today, language),
+              ])}
+            </AppText>
+            <VisitResultPill
+              result={lastVisit?.result ?? null}
+              isMuted={isEarlierResult && lastVisit.result !== 'POSITIVE'}
+            />
+          </InlineStack>
           <AppText variant="caption" color={colors.secondaryText}>
             {formatLocation(t, property, language)}
           </AppText>
-          {recoveryAttempts.map(attempt => (
-            <AppText key={attempt.id} variant="captionStrong" color={tones.warning.text}>
-              {formatAttempt(t, attempt, language)}
+          {matchingVisits.map(visit => (
+            <AppText
+              key={visit.id}
+              variant="captionStrong"
+              color={visit.result === 'POSITIVE' ? tones.danger.text : tones.warning.text}
+            >
+              {formatVisitSummary(t, visit, language)}
             </AppText>
           ))}
+          {isDue && <TonePill tone="info" icon="alarm" label={t('properties.list.due')} />}
         </View>
       </Touchable>
     );
@@ -81,7 +82,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
     paddingVertical: spacing.sm,
     borderLeftWidth: spacing.xs,
     borderLeftColor: colors.surface,
@@ -90,7 +92,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   suggestedRow: {borderLeftColor: colors.primary},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   fill: {flex: 1},
-  pills: {alignItems: 'flex-end', gap: spacing.xs},
 });

@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {
   loadPropertyOverview,
   type PropertyOverview,
@@ -14,18 +15,41 @@ const SUGGESTION_MODES: Partial<Record<PropertyFilter, SuggestionMode>> = {
   TO_RECOVER: 'RECOVERY',
 };
 
-interface PropertyOverviewState {
-  query: QueryState<PropertyOverview>;
+export interface OverviewControls {
   /** Changes with each read. Null while the data on screen may be older than the database. */
   dataVersion: number | null;
+  filter: PropertyFilter;
+  /** Also selects what the bar suggests. */
+  selectFilter(filter: PropertyFilter): void;
+  leaveRecovery(): void;
 }
 
-export function usePropertyOverview(filter: PropertyFilter): PropertyOverviewState {
+export function usePropertyOverview(
+  initialFilter: PropertyFilter,
+): OverviewControls & {query: QueryState<PropertyOverview>} {
   const today = useToday();
-  const mode = SUGGESTION_MODES[filter];
+  const [filter, setFilter] = useState(initialFilter);
+  const [mode, setMode] = useState(SUGGESTION_MODES[initialFilter]);
   const query = useDatabaseQuery(['propertyOverview', today, mode], database =>
     loadPropertyOverview(database, today, mode),
   );
   const isCurrent = useIsFocused() && !query.isFetching && !query.isStale;
-  return {query, dataVersion: isCurrent ? query.dataUpdatedAt : null};
+
+  const selectFilter = useCallback((selectedFilter: PropertyFilter) => {
+    setFilter(selectedFilter);
+    setMode(SUGGESTION_MODES[selectedFilter]);
+  }, []);
+
+  function leaveRecovery(): void {
+    setFilter('ALL');
+    setMode('UNVISITED');
+  }
+
+  return {
+    query,
+    dataVersion: isCurrent ? query.dataUpdatedAt : null,
+    filter,
+    selectFilter,
+    leaveRecovery,
+  };
 }

@@ -4,6 +4,7 @@ import {
   resolveProperty,
   saveQuickVisit,
   type PropertyTarget,
+  type ResolvedProperty,
 } from '../../../database/repositories/quickVisitRepository';
 import {findPreviousVisitSavedAt} from '../../../database/repositories/visitQueries';
 import {setBlockCompletion} from '../../../database/repositories/workDayRepository';
@@ -55,15 +56,17 @@ export function useSuggestionActions(
     },
   );
 
-  const openFormAction = useDatabaseMutation(
+  function navigateToVisitForm({property, isNewProperty}: ResolvedProperty): void {
+    Keyboard.dismiss();
+    navigation.navigate('VisitForm', {propertyId: property.id, workDayId, isNewProperty});
+  }
+
+  const registerAction = useDatabaseMutation(
     async (database, target: PropertyTarget, now) => {
       const location = readLocation(await findPreviousVisitSavedAt(database, now));
       return resolveProperty(database, {target, location}, now);
     },
-    {
-      onSuccess: ({property, isNewProperty}) =>
-        navigation.navigate('VisitForm', {propertyId: property.id, workDayId, isNewProperty}),
-    },
+    {onSuccess: navigateToVisitForm},
   );
 
   const reopenAction = useDatabaseMutation(setBlockCompletion);
@@ -79,11 +82,14 @@ export function useSuggestionActions(
       }),
   });
 
-  const isWriting = recordAction.isRunning || openFormAction.isRunning || completeAction.isRunning;
+  const isWriting = recordAction.isRunning || registerAction.isRunning || completeAction.isRunning;
   return {
     isEnabled: useIsSettled(dataVersion) && !isWriting,
     recordVisit: recordAction.runAction,
-    openVisitForm: openFormAction.runAction,
+    openVisitForm: target =>
+      'property' in target
+        ? navigateToVisitForm({...target, isNewProperty: false})
+        : registerAction.runAction(target),
     completeBlock: block => completeAction.runAction({workDayId, block, isCompleted: true}),
   };
 }

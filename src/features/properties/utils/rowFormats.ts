@@ -20,11 +20,11 @@ export function formatVisitTime(
   return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear', language);
 }
 
-export function formatAttempt(t: TFunction, attempt: VisitSummary, language: Language): string {
+export function formatVisitSummary(t: TFunction, visit: VisitSummary, language: Language): string {
   return joinDetails([
-    formatDate(attempt.date, 'shortWeekday', language),
-    attempt.entryTime,
-    t(`terms.visitResults.${attempt.result}`),
+    formatDate(visit.date, 'shortWeekday', language),
+    visit.entryTime,
+    t(`terms.visitResults.${visit.result}`),
   ]);
 }
 

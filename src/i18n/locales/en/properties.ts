@@ -128,7 +128,6 @@ export const properties = {
     blockedTitle: 'Deactivate this property?',
     blockedMessage:
       'A property with visits or an ovitrap cannot be deleted. Deactivating hides it from the lists and keeps its history.',
-    deactivateProperty: 'Deactivate property',
     deactivate: 'Deactivate',
     deactivated: 'Property deactivated',
     reactivate: 'Reactivate property',

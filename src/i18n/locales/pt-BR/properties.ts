@@ -129,7 +129,6 @@ export const properties: Translations['properties'] = {
     blockedTitle: 'Desativar este imóvel?',
     blockedMessage:
       'Imóvel com visitas ou ovitrampa não pode ser excluído. Desativado, ele sai das listas e mantém o histórico.',
-    deactivateProperty: 'Desativar imóvel',
     deactivate: 'Desativar',
     deactivated: 'Imóvel desativado',
     reactivate: 'Reativar imóvel',

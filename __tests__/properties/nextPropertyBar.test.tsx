@@ -1,0 +1,309 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {getWorkDay} from '../../src/database/repositories/workDayRepository';
+import {buildProperty, buildWorkDay} from '../../test/factories';
+import {
+  enterText,
+  pressButton,
+  selectOption,
+  setAppState,
+  triggerEvent,
+} from '../../test/interactions';
+import {
+  buildHouses,
+  buildVisits,
+  listStoredProperties,
+  listStoredVisits,
+} from '../../test/propertyFixtures';
+import {renderProperties} from '../../test/renderProperties';
+import {createTestServices} from '../../test/testServices';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const NUMBER_LABEL = 'Number of the new property';
+
+const workDay = buildWorkDay();
+const houses = buildHouses(['10', '12']);
+const unvisitedBlock = {properties: houses, workDays: [workDay]};
+const visitedBlock = {...unvisitedBlock, visits: buildVisits(workDay, houses)};
+const closedBlock = {
+  ...unvisitedBlock,
+  visits: buildVisits(workDay, houses, {pendingStatus: 'CLOSED'}),
+};
+
+describe('presses to a stored visit', () => {
+  it('takes one for a known house with no deposits', async () => {
+    const {database} = await renderProperties(unvisitedBlock);
+
+    await pressButton('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([
+      {number: '10', pendingStatus: 'NONE', entryTime: '09:42', latitude: -19.91852},
+    ]);
+  });
+
+  it('takes one for a closed house', async () => {
+    const {database} = await renderProperties(unvisitedBlock);
+
+    await pressButton('Closed');
+
+    expect(await listStoredVisits(database)).toMatchObject([
+      {number: '10', pendingStatus: 'CLOSED'},
+    ]);
+  });
+
+  it('takes one for a new house next door', async () => {
+    const {database} = await renderProperties(visitedBlock);
+
+    await pressButton('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([
+      {number: '10'},
+      {number: '12'},
+      {number: '14'},
+    ]);
+  });
+
+  it('takes three for a house with one deposit inspected', async () => {
+    const {database} = await renderProperties(unvisitedBlock);
+
+    await pressButton('Visit');
+    await pressButton('Increase B inspected');
+    await pressButton('Save visit');
+
+    expect(await database.selectFrom('depositCounts').selectAll().execute()).toMatchObject([
+      {category: 'B', inspectedCount: 1},
+    ]);
+  });
+});
+
+describe('a second tap', () => {
+  /** Stops the timers before the press, so that no time passes however slow the machine is. */
+  async function pressAndStopTimers(name: string) {
+    const button = await screen.findByRole('button', {name, disabled: false});
+    jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'Date']});
+    await triggerEvent(() => fireEvent.press(button));
+  }
+
+  function pressImmediately(name: string) {
+    return triggerEvent(() => fireEvent.press(screen.getByRole('button', {name})));
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('records nothing in the same frame', async () => {
+    const {database} = await renderProperties(visitedBlock);
+    const button = await screen.findByRole('button', {name: 'No deposits', disabled: false});
+
+    await triggerEvent(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(await listStoredVisits(database)).toHaveLength(3);
+  });
+
+  it('records nothing when the first save has already finished', async () => {
+    const {database} = await renderProperties(unvisitedBlock);
+
+    await pressAndStopTimers('No deposits');
+    expect(screen.getByLabelText('Next property: Rua das Acácias, 12')).toBeOnTheScreen();
+    await pressImmediately('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([{number: '10'}]);
+  });
+
+  it('records nothing when it lands on the bar as the visit form closes', async () => {
+    const {database} = await renderProperties(unvisitedBlock);
+    await pressButton('Visit');
+
+    await pressAndStopTimers('Save visit');
+    await pressImmediately('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([{number: '10'}]);
+  });
+});
+
+describe('a predicted house', () => {
+  it('is registered with the edited number and type', async () => {
+    const {database} = await renderProperties(visitedBlock);
+
+    await enterText(NUMBER_LABEL, '20');
+    await pressButton('Property type: Residence');
+    await selectOption('Business');
+    await pressButton('Closed');
+
+    expect((await listStoredProperties(database))[2]).toMatchObject({
+      street: 'Rua das Acácias',
+      number: '20',
+      block: '12',
+      side: '1',
+      type: 'C',
+      gpsAccuracyM: 8,
+    });
+  });
+
+  it('cannot be saved without a number', async () => {
+    await renderProperties(visitedBlock);
+    await screen.findByRole('button', {name: 'Closed', disabled: false});
+
+    await enterText(NUMBER_LABEL, ' ');
+
+    expect(screen.getByRole('button', {name: 'Closed'})).toBeDisabled();
+  });
+
+  it('reuses the property of an address that exists', async () => {
+    const {database} = await renderProperties(visitedBlock);
+
+    await enterText(NUMBER_LABEL, '10');
+    await pressButton('No deposits');
+
+    expect((await listStoredVisits(database))[2].propertyId).toBe(houses[0].id);
+  });
+
+  it('reactivates a deactivated property at that address', async () => {
+    const properties = [...houses, buildProperty({number: '30', isActive: false})];
+    const {database} = await renderProperties({...visitedBlock, properties});
+
+    await enterText(NUMBER_LABEL, '30');
+    await pressButton('No deposits');
+
+    expect((await listStoredProperties(database)).slice(2)).toMatchObject([
+      {number: '30', isActive: 1},
+    ]);
+  });
+
+  it('is removed with its visit by Undo', async () => {
+    const {database} = await renderProperties(visitedBlock);
+    await pressButton('No deposits');
+
+    await pressButton('Undo');
+
+    expect(await listStoredProperties(database)).toHaveLength(2);
+    expect(await listStoredVisits(database)).toHaveLength(2);
+  });
+
+  it('is removed by Undo after the visit form too', async () => {
+    const {database} = await renderProperties(visitedBlock);
+    await pressButton('Visit');
+    await pressButton('Save visit');
+
+    await pressButton('Undo');
+
+    expect(await listStoredProperties(database)).toHaveLength(2);
+  });
+
+  it('opens in the property form through Edit address', async () => {
+    await renderProperties(visitedBlock);
+
+    await pressButton('Edit address');
+
+    expect(await screen.findByLabelText('Number')).toHaveDisplayValue('14');
+  });
+});
+
+describe('Complete block', () => {
+  it('records the block on the work day', async () => {
+    const {database} = await renderProperties(visitedBlock);
+
+    await pressButton('Complete block');
+
+    expect(await getWorkDay(database, workDay.id)).toMatchObject({completedBlocks: ['12']});
+  });
+
+  it('can be undone', async () => {
+    const {database} = await renderProperties(visitedBlock);
+    await pressButton('Complete block');
+
+    await pressButton('Undo');
+
+    expect(await getWorkDay(database, workDay.id)).toMatchObject({completedBlocks: []});
+  });
+
+  it('leads to a form for the next block of the neighbourhood', async () => {
+    await renderProperties(visitedBlock);
+    await pressButton('Complete block');
+
+    await pressButton('Start the next block');
+
+    expect(await screen.findByLabelText('Neighbourhood')).toHaveDisplayValue('Jardim Aurora');
+    expect(screen.getByLabelText('Block')).toHaveDisplayValue('');
+  });
+});
+
+describe('recovery', () => {
+  it('records a recovery visit in one press under To recover', async () => {
+    const {database} = await renderProperties(closedBlock);
+    await selectOption('To recover · 2');
+
+    await pressButton('No deposits');
+
+    expect((await listStoredVisits(database))[2]).toMatchObject({
+      number: '10',
+      visitType: 'RECOVERY',
+    });
+  });
+
+  it('can be left for the block in progress', async () => {
+    const recoveries = buildVisits(workDay, [houses[0]], {visitType: 'RECOVERY'});
+    await renderProperties({...closedBlock, visits: [...closedBlock.visits, ...recoveries]});
+
+    await pressButton('Back to the block');
+
+    expect(await screen.findByLabelText(NUMBER_LABEL)).toHaveDisplayValue('14');
+  });
+});
+
+describe('location', () => {
+  it('gives two houses saved 40 seconds apart their own fixes', async () => {
+    const {database, services} = await renderProperties(unvisitedBlock);
+    await pressButton('No deposits');
+
+    services.clock.advanceTime(40_000);
+    await triggerEvent(() =>
+      services.locationProvider.emitPosition({latitude: -19.9187, longitude: -43.9388}),
+    );
+    await pressButton('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([
+      {latitude: -19.91852, isLowAccuracy: 0},
+      {latitude: -19.9187, isLowAccuracy: 0},
+    ]);
+  });
+
+  it('does not wait for a GPS that never answers', async () => {
+    const services = createTestServices();
+    services.locationProvider.setScenario('timeout');
+    const {database} = await renderProperties(unvisitedBlock, services);
+
+    await pressButton('No deposits');
+
+    expect(await listStoredVisits(database)).toMatchObject([{latitude: null}]);
+    expect(screen.getByText('Location off – record saved without coordinates.')).toBeOnTheScreen();
+  });
+});
+
+describe('faults', () => {
+  it('keeps the typed number and says why when the disk is full', async () => {
+    const {services} = await renderProperties(visitedBlock);
+    await enterText(NUMBER_LABEL, '20');
+    services.faults.add('FULL_DISK');
+
+    await pressButton('No deposits');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    await pressButton('OK');
+    expect(screen.getByLabelText(NUMBER_LABEL)).toHaveDisplayValue('20');
+  });
+
+  it.each([
+    ['midnight passes', DAY_MS],
+    ['the clock moves back a day', -DAY_MS],
+    ['the clock moves ahead a year', 365 * DAY_MS],
+  ])('asks for a work day when %s', async (_title, durationMs) => {
+    const {services} = await renderProperties(unvisitedBlock);
+
+    services.clock.advanceTime(durationMs);
+    await setAppState('active');
+
+    expect(await screen.findByRole('button', {name: 'Open today’s work day'})).toBeOnTheScreen();
+  });
+});
