@@ -39,7 +39,11 @@ function parseGroupedNumber<Value>(
   }
   const groupSeparator = GROUPED_PATTERN.exec(text)?.[1];
   const ungroupedText = groupSeparator ? text.split(groupSeparator).join('') : text;
-  return parseWithSchema(schema, String(parseDecimal(ungroupedText)));
+  const value = parseDecimal(ungroupedText);
+  if (value < 0) {
+    throw createCellError('negativeNumber', text);
+  }
+  return parseWithSchema(schema, String(value));
 }
 
 /** An empty cell is null. */

@@ -3,12 +3,18 @@ import {NO_LOCATION} from '../../../domain/location';
 import {fillProperty} from '../../../domain/merge/fillMissingValues';
 import {createPropertyIdDeriver} from '../../../domain/merge/naturalKeys';
 import {createEmptyRecordSet, type Property} from '../../../domain/records';
+import type {Column} from '../columns/Column';
 import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
 import {MissingBlockError} from '../MissingBlockError';
 import type {ReadOptions, RowCollector, TableFormat} from '../table/TableFormat';
 import type {TableRow} from '../table/TableRow';
 import {assertAddressUnconverted, readAddress, readCoordinates} from './readAddress';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
+
+interface ListRow extends NumberedRow<PropertyRow> {
+  /** The optional columns whose cell is not empty. */
+  statedColumns: Array<Column<PropertyRow>>;
+}
 
 const {
   neighbourhood,
@@ -35,22 +41,23 @@ export const PROPERTY_DEFAULTS = {
   deletedAt: null,
 } satisfies Partial<Property>;
 
-/** Returns the first row of an address with the values that only the later `row` states. */
-function combineRows(
-  earlierRow: NumberedRow<PropertyRow>,
-  row: TableRow,
-  property: Property,
-): NumberedRow<PropertyRow> {
-  const statedColumns = VALUE_COLUMNS.filter(
-    column => column.getValue(earlierRow) !== null && row.getText(column) !== '',
+/** Returns the first row of an address with the values that only `laterRow` states. */
+function combineRows(firstRow: ListRow, laterRow: ListRow): ListRow {
+  const sharedColumns = firstRow.statedColumns.filter(column =>
+    laterRow.statedColumns.includes(column),
   );
-  assertSameValues('property', statedColumns, earlierRow, {property});
-  return {...earlierRow, property: {...fillProperty(earlierRow.property, property), updatedAt: 0}};
+  assertSameValues('property', sharedColumns, firstRow, laterRow);
+  const {type} = (firstRow.statedColumns.includes(propertyType) ? firstRow : laterRow).property;
+  return {
+    lineNumber: firstRow.lineNumber,
+    property: {...fillProperty(firstRow.property, laterRow.property), type, updatedAt: 0},
+    statedColumns: [...new Set([...firstRow.statedColumns, ...laterRow.statedColumns])],
+  };
 }
 
 function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
   const derivePropertyId = createPropertyIdDeriver();
-  const rowsById = new Map<string, NumberedRow<PropertyRow>>();
+  const rowsById = new Map<string, ListRow>();
   return {
     addRow(row) {
       if (!row.hasColumn(block) && !defaultBlock) {
@@ -69,13 +76,10 @@ function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
         residentCount: row.read(residentCount),
         ...readCoordinates(row, PROPERTY_COLUMNS),
       };
-      const earlierRow = rowsById.get(id);
-      rowsById.set(
-        id,
-        earlierRow
-          ? combineRows(earlierRow, row, property)
-          : {lineNumber: row.lineNumber, property},
-      );
+      const statedColumns = VALUE_COLUMNS.filter(column => row.getText(column) !== '');
+      const listRow = {lineNumber: row.lineNumber, property, statedColumns};
+      const firstRow = rowsById.get(id);
+      rowsById.set(id, firstRow ? combineRows(firstRow, listRow) : listRow);
     },
     getContent: () => ({
       recordsWithoutIds: {

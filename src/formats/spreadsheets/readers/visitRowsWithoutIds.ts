@@ -1,4 +1,4 @@
-import {NO_LOCATION} from '../../../domain/location';
+import {MAX_ACCURACY_M, NO_LOCATION} from '../../../domain/location';
 import {
   createPropertyIdDeriver,
   deriveVisitId,
@@ -95,7 +95,8 @@ function createPropertyReader(): (row: TableRow, workDayId: string) => Property 
 function readLocation(row: TableRow): RecordLocation {
   const coordinates = readCoordinates(row, DETAIL_COLUMNS);
   const gpsAccuracyM = row.read(DETAIL_COLUMNS.gpsAccuracyM);
-  return coordinates ? {...NO_LOCATION, ...coordinates, gpsAccuracyM} : NO_LOCATION;
+  const isLowAccuracy = gpsAccuracyM !== null && gpsAccuracyM > MAX_ACCURACY_M;
+  return coordinates ? {...coordinates, gpsAccuracyM, isLowAccuracy} : NO_LOCATION;
 }
 
 function readVisit(row: TableRow, workDayId: string, propertyId: string): Visit {

@@ -74,6 +74,7 @@ export const spreadsheets = {
   rowErrors: {
     required: 'This cell is empty.',
     notNumber: '"{{text}}" is not a number.',
+    negativeNumber: '"{{text}}" cannot be negative.',
     ambiguousNumber:
       '"{{text}}" could have a decimal mark or a thousands separator. Write it without the separator, and with at most 2 decimals.',
     notDate: '"{{text}}" is not a date. Write it as day/month/year.',

@@ -76,6 +76,7 @@ export const spreadsheets: Translations['spreadsheets'] = {
   rowErrors: {
     required: 'Esta célula está vazia.',
     notNumber: '"{{text}}" não é um número.',
+    negativeNumber: '"{{text}}" não pode ser negativo.',
     ambiguousNumber:
       '"{{text}}" pode ter casas decimais ou separador de milhar. Escreva sem o separador e com até 2 casas decimais.',
     notDate: '"{{text}}" não é uma data. Escreva como dia/mês/ano.',
