@@ -69,6 +69,18 @@ describe('Home', () => {
     expect(screen.getByRole('button', {name})).toHaveTextContent(figure);
   });
 
+  it('updates the index after a visit is deleted on another screen', async () => {
+    await renderApp(records);
+    await pressButton(/^Tuesday, 9 March/);
+    await pressButton('Options for the visit to Rua das Acácias, 14');
+    await pressButton('Delete visit');
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Your index: 100.0%')).toBeOnTheScreen();
+  });
+
   it('counts the outdated bulletins', async () => {
     const {database, services} = await renderApp(records);
     await saveBulletin(database, {

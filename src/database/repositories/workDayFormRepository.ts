@@ -6,11 +6,12 @@ import {
 } from '../../domain/work-days/workDayPrefill';
 import type {WorkDayFormValues} from '../../domain/work-days/workDaySchema';
 import {normalizeText} from '../../shared/utils/text';
+import {sql} from '../kysely';
 import {toWorkDay} from '../records/workDayRecords';
 import type {Database} from '../tables';
 import {listNeighbourhoods} from './propertyRepository';
 import {getSettings} from './settingsRepository';
-import {findLatestWorkDay, getWorkDay, selectLiveWorkDays} from './workDayRepository';
+import {findLatestWorkDay, getWorkDay} from './workDayRepository';
 
 export interface WorkDayFormData {
   initialValues: WorkDayFormValues;
@@ -19,10 +20,16 @@ export interface WorkDayFormData {
 }
 
 async function loadWorkDayHistory(database: Database, today: LocalDate): Promise<WorkDayHistory> {
-  // With max(), SQLite takes the other columns from the row that holds the maximum.
-  const rows = await selectLiveWorkDays(database)
-    .select(builder => builder.fn.max(builder('date', '||', builder.ref('id'))).as('sortKey'))
-    .groupBy('neighbourhoodKey')
+  // With max(), SQLite takes `id` from the row that holds the maximum.
+  const latestIds = database
+    .selectFrom('workDays')
+    .select(['id as latestId', sql`max(date || id)`.as('sortKey')])
+    .where('deletedAt', 'is', null)
+    .groupBy('neighbourhoodKey');
+  const rows = await database
+    .selectFrom(latestIds.as('latestIds'))
+    .innerJoin('workDays', 'id', 'latestId')
+    .selectAll('workDays')
     .orderBy('sortKey', 'desc')
     .execute();
   return {

@@ -41,7 +41,7 @@ function getLocalityValues(workDay: WorkDay | undefined): LocalityValues {
  * Returns the year of `date`, unless the agent already worked `cycle` in that year under another
  * cycle year, as when cycle 6 ends in January.
  */
-export function getDefaultCycleYear(
+function getDefaultCycleYear(
   previousWorkDay: WorkDay | null,
   date: LocalDate,
   cycle: number,

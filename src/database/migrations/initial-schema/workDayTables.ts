@@ -23,5 +23,6 @@ export const WORK_DAY_STATEMENTS = [
   ) strict, without rowid`,
   'create index workDaysByDate on workDays (date, agentKey)',
   'create index workDaysByAgent on workDays (agentKey, date)',
+  'create index workDaysByNeighbourhood on workDays (neighbourhoodKey, date, deletedAt)',
   'create index workDaysByCycle on workDays (cycleYear, cycle, agentKey, activity)',
 ];

@@ -14,6 +14,8 @@ import {joinDetails} from '../../../shared/utils/text';
 import {colors, radii, sizes, spacing} from '../../../theme';
 import {HeroCounter} from './HeroCounter';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface HomeHeroProps {
   today: LocalDate;
   summary: HomeSummary | undefined;
@@ -30,6 +32,10 @@ export function HomeHero({today, summary}: HomeHeroProps): ReactElement {
   const {agentName, municipality, defaultCycle} = useSettings();
   const navigation = useAppNavigation();
   const totals = summary?.totals;
+  const period = joinDetails([
+    t('terms.numberedCycle', {cycle: summary?.currentWorkDay?.cycle ?? defaultCycle}),
+    t('terms.numberedWeek', {weekNumber: getEpidemiologicalWeek(today).weekNumber}),
+  ]);
   return (
     <Hero>
       <InlineStack gap={0} style={styles.identification}>
@@ -43,11 +49,7 @@ export function HomeHero({today, summary}: HomeHeroProps): ReactElement {
             {agentName}
           </AppText>
           <AppText variant="caption" color={colors.inverseText} numberOfLines={3}>
-            {joinDetails([
-              municipality,
-              t('terms.numberedCycle', {cycle: summary?.currentWorkDay?.cycle ?? defaultCycle}),
-              t('terms.numberedWeek', {weekNumber: getEpidemiologicalWeek(today).weekNumber}),
-            ])}
+            {joinDetails([municipality, period.replace(/ /g, NO_BREAK_SPACE)])}
           </AppText>
         </View>
         <IconButton

@@ -8,16 +8,10 @@ import {SurfaceCard} from '../../../shared/components/ui/SurfaceCard';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {spacing} from '../../../theme';
 
-const TOTAL_NAMES = [
-  'inspectedVisitCount',
-  'closedVisitCount',
-  'refusedVisitCount',
-  'inspectedDepositCount',
-  'eliminatedDepositCount',
-  'treatedDepositCount',
-  'recoveredVisitCount',
-  'tubeCount',
-  'larvicideGrams',
+const TOTAL_COLUMNS = [
+  ['inspectedVisitCount', 'inspectedDepositCount', 'recoveredVisitCount'],
+  ['closedVisitCount', 'eliminatedDepositCount', 'tubeCount'],
+  ['refusedVisitCount', 'treatedDepositCount', 'larvicideGrams'],
 ] as const;
 
 interface WorkDayTotalsCardProps {
@@ -30,12 +24,15 @@ export function WorkDayTotalsCard({totals}: WorkDayTotalsCardProps): ReactElemen
   return (
     <SurfaceCard title={t('workDays.detail.totals')}>
       <View style={styles.grid}>
-        {TOTAL_NAMES.map(name => (
-          <View key={name} style={styles.cell}>
-            <Metric
-              label={t(`workDays.totals.${name}`)}
-              value={formatDecimal(totals[name], language)}
-            />
+        {TOTAL_COLUMNS.map(names => (
+          <View key={names[0]} style={styles.column}>
+            {names.map(name => (
+              <Metric
+                key={name}
+                label={t(`workDays.totals.${name}`)}
+                value={formatDecimal(totals[name], language)}
+              />
+            ))}
           </View>
         ))}
       </View>
@@ -44,7 +41,6 @@ export function WorkDayTotalsCard({totals}: WorkDayTotalsCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginRight: -spacing.md},
-  // A label that outgrows its column moves the next cell to a new line.
-  cell: {minWidth: '33.3%', paddingRight: spacing.xs},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  column: {flexGrow: 1, gap: spacing.sm},
 });

@@ -55,8 +55,8 @@ export function WorkDayVisitList({
             ) : (
               <EmptyWorkDayMessage workDayId={workDay.id} />
             )}
-            <CompletedBlocksCard workDay={workDay} visitedBlocks={totals.visitedBlocks} />
             <WorkDayBulletins workDayId={workDay.id} />
+            <CompletedBlocksCard workDay={workDay} visitedBlocks={totals.visitedBlocks} />
             {hasVisits && <SectionHeading title={t('terms.visitCount', {count: visits.length})} />}
           </View>
         }

@@ -9,7 +9,7 @@ export const workDays = {
   },
   header: {
     title: 'Bulletin header',
-    hint: 'Optional: locality code, zone, stratum',
+    hint: 'Optional: code, zone, stratum',
     localityCode: 'Locality code',
     localityCategory: 'Category',
     zone: 'Zone',

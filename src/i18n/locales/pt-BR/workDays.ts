@@ -11,7 +11,7 @@ export const workDays: Translations['workDays'] = {
   },
   header: {
     title: 'Cabeçalho do boletim',
-    hint: 'Opcional: código da localidade, zona, estrato',
+    hint: 'Opcional: código, zona, estrato',
     localityCode: 'Cód. da localidade',
     localityCategory: 'Categoria',
     zone: 'Zona',
