@@ -1,5 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
+import {encodeTextAsBase64} from './encodeText';
 import type {FileSystem} from './FileSystem';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -8,17 +9,16 @@ export function toFileUrl(path: string): string {
   return `file://${encodeURI(path)}`;
 }
 
-// react-native-fs converts UTF-8 in JavaScript, at about 0.5 s per MB. fetch and TextEncoder are native.
 export const nativeFileSystem: FileSystem = {
   cacheDirectory: RNFS.CachesDirectoryPath,
   async readText(path) {
+    // fetch decodes natively, while react-native-fs decodes in JavaScript at about 0.7 s per MB.
     const response = await fetch(toFileUrl(path));
     // For invalid UTF-8, Android substitutes the replacement character and iOS resolves no string.
     return (await response.text()) ?? REPLACEMENT_CHARACTER;
   },
   readBytes: async path => toByteArray(await RNFS.readFile(path, 'base64')),
-  appendText: (path, text) =>
-    RNFS.appendFile(path, fromByteArray(new TextEncoder().encode(text)), 'base64'),
+  appendText: (path, text) => RNFS.appendFile(path, encodeTextAsBase64(text), 'base64'),
   writeBytes: (path, bytes) => RNFS.writeFile(path, fromByteArray(bytes), 'base64'),
   getFileSize: async path => (await RNFS.stat(path)).size,
   moveFile: (sourcePath, targetPath) => RNFS.moveFile(sourcePath, targetPath),
