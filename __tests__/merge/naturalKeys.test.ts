@@ -126,6 +126,24 @@ describe('a visit row without ids', () => {
     expect(await countLiveRecords(database)).toMatchObject({properties: 1, workDays: 1, visits: 2});
   });
 
+  it.each(['before', 'after'])(
+    "matches a visit made outside its work day's neighbourhood when it arrives %s the backup",
+    async order => {
+      const {workDay, records} = buildVisitRecords();
+      const backup = buildSource({...records, workDays: [{...workDay, neighbourhood: 'Centro'}]});
+      const [firstSource, secondSource] = {
+        before: [buildVisitRowSource(), backup],
+        after: [backup, buildVisitRowSource()],
+      }[order];
+      const database = await openTestDatabase();
+      await importSources(database, firstSource);
+
+      await importSources(database, secondSource);
+
+      expect(await countLiveRecords(database)).toMatchObject({workDays: 1, visits: 1});
+    },
+  );
+
   it('adds no deposits to a visit that was saved with none', async () => {
     const {visit, records} = buildVisitRecords();
     const database = await openTestDatabase(records);

@@ -1,11 +1,10 @@
 import {getAddressKey} from '../../domain/addresses';
 import type {ImportSource} from '../../domain/merge/ImportSource';
 import type {LocalSnapshot} from '../../domain/merge/MergeContext';
-import {isUneditedRow} from '../../domain/merge/naturalKeys';
+import {getVisitDayKey, isUneditedRow} from '../../domain/merge/naturalKeys';
 import {isLive} from '../../domain/merge/recordComparison';
 import {createRecordMaps} from '../../domain/merge/recordMaps';
 import type {MergeableRecord, RecordSet} from '../../domain/records';
-import {getWorkDayKey} from '../../domain/work-days/workDayKey';
 import {groupBy, splitIntoBatches} from '../../shared/utils/collections';
 import type {ProgressReporter} from '../../shared/utils/progress';
 import {normalizeText} from '../../shared/utils/text';
@@ -91,9 +90,9 @@ async function loadWorkDays(context: LoadContext): Promise<void> {
     context,
     incoming.workDays,
     async (database, batch) => {
-      const keys = new Set(batch.map(getWorkDayKey));
+      const keys = new Set(batch.map(getVisitDayKey));
       const workDays = await findConcurrentWorkDays(database, batch);
-      return workDays.filter(workDay => keys.has(getWorkDayKey(workDay)));
+      return workDays.filter(workDay => keys.has(getVisitDayKey(workDay)));
     },
   );
   sameKeyWorkDays.forEach(workDay => records.workDays.set(workDay.id, workDay));

@@ -8,6 +8,7 @@ import {findFieldDifferences} from './fieldDifferences';
 import {fillProperty, fillReading, fillVisit, fillWorkDay} from './fillMissingValues';
 import {matchRows} from './matchRows';
 import type {MergeContext} from './MergeContext';
+import {getVisitDayKey} from './naturalKeys';
 import {isLive} from './recordComparison';
 import type {TableName, TableRecord} from './recordMaps';
 
@@ -102,16 +103,31 @@ function createKeyCache<Item>(
 
 /** The references of `rows` are ids in `context.merged`. */
 async function mergeVisitRows(context: MergeContext, rows: readonly Visit[]): Promise<void> {
-  const getCachedWorkDayKey = createKeyCache(context.merged.workDays, getWorkDayKey);
+  const getCachedDayKey = createKeyCache(context.merged.workDays, getVisitDayKey);
   const getCachedAddressKey = createKeyCache(context.merged.properties, getAddressKey);
   const matches = await matchRows(
     context,
     rows,
     context.merged.visits,
     ({workDayId, propertyId, entryTime}) =>
-      `${getCachedWorkDayKey(workDayId)}\n${getCachedAddressKey(propertyId)}\n${entryTime}`,
+      `${getCachedDayKey(workDayId)}\n${getCachedAddressKey(propertyId)}\n${entryTime}`,
   );
   await context.forEachItem(rows, row => mergeRow(context, 'visits', row, matches.get(row.id)));
+}
+
+/** Removes each of `addedWorkDays` whose rows all matched the visits of another work day. */
+function removeEmptiedWorkDays(
+  {merged}: MergeContext,
+  addedWorkDays: readonly WorkDay[],
+  visitRows: readonly Visit[],
+): void {
+  const idsWithRows = new Set(visitRows.map(({workDayId}) => workDayId));
+  const idsWithVisits = new Set(Array.from(merged.visits.values(), ({workDayId}) => workDayId));
+  for (const {id} of addedWorkDays) {
+    if (idsWithRows.has(id) && !idsWithVisits.has(id)) {
+      merged.workDays.delete(id);
+    }
+  }
 }
 
 /** The code comes before the id, because a spreadsheet names a trap by its present code. */
@@ -153,6 +169,8 @@ export async function mergeByNaturalKey(context: MergeContext, rows: RecordSet):
     }),
   );
   await mergeVisitRows(context, visitRows);
+  const addedWorkDays = rows.workDays.filter(({id}) => !workDays.has(id));
+  removeEmptiedWorkDays(context, addedWorkDays, visitRows);
 
   const ovitraps = await mergeOvitrapRows(context, rows.ovitraps);
   await context.forEachItem(rows.ovitrapReadings, row =>

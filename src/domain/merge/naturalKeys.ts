@@ -41,6 +41,14 @@ export function deriveWorkDayId(workDay: WorkDayIdentity): string {
   return deriveId(`workDay:${getWorkDayKey(workDay)}`);
 }
 
+/**
+ * Returns the work day's part of the key by which visits match. It has no neighbourhood, because a
+ * row states the neighbourhood of its property, which can differ from that of its work day.
+ */
+export function getVisitDayKey(workDay: WorkDayIdentity): string {
+  return getWorkDayKey({...workDay, neighbourhood: ''});
+}
+
 /** `workDayId` and `propertyId` are the derived ids of the row's work day and property. */
 export function deriveVisitId(
   visit: Pick<Visit, 'workDayId' | 'propertyId' | 'entryTime'>,
