@@ -8,7 +8,6 @@ import {useFeedback} from '../../../shared/hooks/useFeedback';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useServices} from '../../../shared/hooks/useServices';
 import {UserFacingError} from '../../../shared/utils/errors';
-import {joinDetails} from '../../../shared/utils/text';
 import {describeSource, readPickedText} from '../../import';
 import {restoreDatabase} from '../utils/restoreDatabase';
 
@@ -42,10 +41,7 @@ export function useDatabaseRestore(onReplaced: () => void): DatabaseRestore {
 
   function confirmRestore(backup: ImportSource): Promise<boolean> {
     const count = backup.recordsWithIds.visits.filter(isLive).length;
-    const summary = joinDetails([
-      t('terms.visitCount', {count}),
-      describeSource(backup, t, language),
-    ]);
+    const summary = `${t('terms.visitCount', {count})}\n${describeSource(backup, t, language)}`;
     return requestConfirmation({
       icon: 'archive-outline',
       tone: 'info',

@@ -1,12 +1,17 @@
 import {useState, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
 import {VirtualList} from '../../../shared/components/layout/VirtualList';
 import {BottomSheet} from '../../../shared/components/overlay/BottomSheet';
 import {Banner} from '../../../shared/components/ui/Banner';
 import {Divider} from '../../../shared/components/ui/Divider';
 import type {IconName} from '../../../shared/components/ui/Icon';
 import {ListRow} from '../../../shared/components/ui/ListRow';
+import {RowGroup} from '../../../shared/components/ui/RowGroup';
 import type {Tone} from '../../../theme';
 import type {DetailText} from '../utils/describeNotice';
+
+/** A longer list is virtualised, which needs a bottom sheet of full height. */
+const MAX_SHORT_LIST_LENGTH = 8;
 
 interface DetailListBannerProps<Item> {
   icon: IconName;
@@ -25,6 +30,7 @@ export function DetailListBanner<Item>({
   ...bannerProps
 }: DetailListBannerProps<Item>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const isLongList = items.length > MAX_SHORT_LIST_LENGTH;
   return (
     <>
       <Banner {...bannerProps} onPress={() => setIsOpen(true)} />
@@ -32,15 +38,25 @@ export function DetailListBanner<Item>({
         <BottomSheet
           title={listTitle}
           subtitle={bannerProps.message}
-          isFullHeight
+          isFullHeight={isLongList}
           onClose={() => setIsOpen(false)}
         >
           <Divider />
-          <VirtualList
-            data={items}
-            renderItem={({item}) => <ListRow {...describeItem(item)} />}
-            ItemSeparatorComponent={Divider}
-          />
+          {isLongList ? (
+            <VirtualList
+              data={items}
+              renderItem={({item}) => <ListRow {...describeItem(item)} />}
+              ItemSeparatorComponent={Divider}
+            />
+          ) : (
+            <ScrollView>
+              <RowGroup>
+                {items.map((item, index) => (
+                  <ListRow key={index} {...describeItem(item)} />
+                ))}
+              </RowGroup>
+            </ScrollView>
+          )}
         </BottomSheet>
       )}
     </>

@@ -10,7 +10,7 @@ import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {colors, spacing} from '../../../theme';
 
 const COUNT_NAMES = ['newCount', 'updatedCount', 'unchangedCount'] as const;
-const COLUMN_WEIGHTS = {tableName: 84, newCount: 48, updatedCount: 74, unchangedCount: 50};
+const COLUMN_WEIGHTS = {tableName: 33, newCount: 19, updatedCount: 27, unchangedCount: 21};
 
 /** With a large system font a cell shrinks, since a wrapped number would be misread. */
 const SINGLE_LINE_PROPS = {numberOfLines: 1, adjustsFontSizeToFit: true};
@@ -48,7 +48,7 @@ export function MergeCountTable({counts}: MergeCountTableProps): ReactElement | 
         const rowLabel = t('fileImport.counts.rowLabel', {table, ...counts[tableName]});
         return (
           <View key={tableName} accessible aria-label={rowLabel} style={styles.row}>
-            <AppText {...SINGLE_LINE_PROPS} style={styles.tableName}>
+            <AppText {...SINGLE_LINE_PROPS} variant="label" style={styles.tableName}>
               {table}
             </AppText>
             {COUNT_NAMES.map(countName => {
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -10,12 +10,12 @@ export const backup = {
   destinations: {
     SHARE: {
       title: 'Share backup',
-      description: 'Send it to your supervisor or yourself',
+      description: 'To your supervisor or yourself',
       success: 'Backup shared.',
     },
     DEVICE: {
       title: 'Save to device',
-      description: 'In a folder or on a memory card',
+      description: 'In a folder or on an SD card',
       success: 'Backup saved.',
     },
   },

@@ -28,8 +28,8 @@ export const fileImport = {
   },
   file: {
     titleWithAgent: '{{kindTitle}} from {{agentName}}',
-    exportedAt: 'made on {{date}}, {{time}}',
-    changedAt: 'last changed on {{date}}, {{time}}',
+    exportedAt: '{{date}} at {{time}}',
+    changedAt: 'changed on {{date}} at {{time}}',
     rejected: 'Cannot be imported',
     futureDate:
       'This file is dated in the future. Check the date on both phones: its records may replace newer corrections.',

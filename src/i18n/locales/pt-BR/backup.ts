@@ -17,7 +17,7 @@ export const backup: Translations['backup'] = {
     },
     DEVICE: {
       title: 'Salvar no aparelho',
-      description: 'Em uma pasta ou no cartão de memória',
+      description: 'Em uma pasta ou no cartão SD',
       success: 'Backup salvo.',
     },
   },

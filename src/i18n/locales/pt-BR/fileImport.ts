@@ -33,8 +33,8 @@ export const fileImport: Translations['fileImport'] = {
   },
   file: {
     titleWithAgent: '{{kindTitle}} de {{agentName}}',
-    exportedAt: 'feito em {{date}}, {{time}}',
-    changedAt: 'última alteração em {{date}}, {{time}}',
+    exportedAt: '{{date}} às {{time}}',
+    changedAt: 'alterado em {{date}} às {{time}}',
     rejected: 'Não pode ser importado',
     futureDate:
       'Este arquivo tem data no futuro. Confira a data dos dois aparelhos: os registros dele podem substituir correções mais novas.',
@@ -69,10 +69,10 @@ export const fileImport: Translations['fileImport'] = {
   },
   counts: {
     newCount: 'Novos',
-    updatedCount: 'Atualizados',
+    updatedCount: 'Alterados',
     unchangedCount: 'Iguais',
     rowLabel:
-      '{{table}}. Novos: {{newCount}}, atualizados: {{updatedCount}}, iguais: {{unchangedCount}}, excluídos: {{deletedCount}}',
+      '{{table}}. Novos: {{newCount}}, alterados: {{updatedCount}}, iguais: {{unchangedCount}}, excluídos: {{deletedCount}}',
   },
   recordCounts: {
     properties_one: '1 imóvel',
