@@ -9,7 +9,7 @@ import type {Database} from '../tables';
 import {isInBlock, isInCycleActivity, isToRecover, PROPERTY_VISITS} from './propertyConditions';
 import {findLatestWorkDay} from './workDayRepository';
 
-export interface LatestVisit extends Pick<Visit, 'id' | 'workDayId' | 'visitType'> {
+interface LatestVisit extends Pick<Visit, 'id' | 'workDayId' | 'visitType'> {
   property: Property;
 }
 

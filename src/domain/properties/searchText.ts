@@ -10,7 +10,7 @@ const ADDRESS_PATTERNS = [
   new RegExp(`^(.* |)${NUMBER}()$`, 'i'),
 ];
 
-export interface SearchTerms {
+interface SearchTerms {
   /** Normalised. Each must occur somewhere in the address. */
   words: string[];
   /** Set by a phrase such as `block 12`, since `12` alone also matches house numbers. */

@@ -12,7 +12,7 @@ export interface RegisteredSuggestion {
   canCompleteBlock: boolean;
 }
 
-export interface PredictedSuggestion {
+interface PredictedSuggestion {
   kind: 'PREDICTED';
   values: PropertyFormValues;
   /** The property next door, from which `values` were predicted. */
@@ -28,7 +28,7 @@ export interface EmptySuggestion {
 
 export type Suggestion = RegisteredSuggestion | PredictedSuggestion | EmptySuggestion;
 
-export type BlockVisit = CycleActivity & Pick<Visit, 'propertyId'>;
+type BlockVisit = CycleActivity & Pick<Visit, 'propertyId'>;
 
 export function getSuggestedBlock(suggestion: Suggestion): Block | null {
   switch (suggestion.kind) {

@@ -5,14 +5,8 @@ import {ChoiceField} from '../../../shared/components/form/ChoiceField';
 import {TextField} from '../../../shared/components/form/TextField';
 import {Columns} from '../../../shared/components/layout/Columns';
 import {listPropertyTypeOptions} from '../utils/listPropertyTypeOptions';
+import {AddressCodeField} from './AddressCodeField';
 import {StreetField} from './StreetField';
-
-/** Mostly digits, but `10A`, `12/1` and `s/n` need more than a number pad. */
-const CODE_INPUT_PROPS = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCapitalize: 'none',
-  selectTextOnFocus: true,
-} as const;
 
 interface PropertyFieldsProps {
   data: PropertyFormData;
@@ -27,8 +21,7 @@ export function PropertyFields({
     <>
       <StreetField hasAutoFocus={!hasStreet} />
       <Columns>
-        <TextField
-          {...CODE_INPUT_PROPS}
+        <AddressCodeField
           name="number"
           label={t('properties.form.number')}
           placeholder={t('properties.form.numberPlaceholder')}
@@ -49,14 +42,8 @@ export function PropertyFields({
         nextFieldName="block"
       />
       <Columns>
-        <TextField
-          {...CODE_INPUT_PROPS}
-          name="block"
-          label={t('terms.block')}
-          nextFieldName="side"
-        />
-        <TextField
-          {...CODE_INPUT_PROPS}
+        <AddressCodeField name="block" label={t('terms.block')} nextFieldName="side" />
+        <AddressCodeField
           name="side"
           label={t('properties.form.side')}
           placeholder={t('properties.form.optional')}

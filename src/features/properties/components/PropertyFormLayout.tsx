@@ -21,27 +21,7 @@ interface PropertyFormLayoutProps {
 export function PropertyFormLayout({title, data}: PropertyFormLayoutProps): ReactElement {
   const {t} = useTranslation();
   const {form, isSaving, submitForm, openDuplicate, refreshLocation} = usePropertyForm(data);
-  const buttons = data.storedProperty ? (
-    <ActionButton
-      label={t('common.actions.save')}
-      isBusy={isSaving}
-      onPress={() => submitForm('CLOSE')}
-    />
-  ) : (
-    <Columns weights={[1, 2]}>
-      <ActionButton
-        label={t('common.actions.save')}
-        variant="secondary"
-        isDisabled={isSaving}
-        onPress={() => submitForm('CLOSE')}
-      />
-      <ActionButton
-        label={t('properties.form.saveAndVisit')}
-        isBusy={isSaving}
-        onPress={() => submitForm('VISIT')}
-      />
-    </Columns>
-  );
+  const isNew = data.storedProperty === null;
   return (
     <FormProvider {...form}>
       <Screen
@@ -50,7 +30,22 @@ export function PropertyFormLayout({title, data}: PropertyFormLayoutProps): Reac
         footer={
           <>
             <DuplicateAddressBanner propertyId={data.storedProperty?.id} onOpen={openDuplicate} />
-            {buttons}
+            <Columns weights={[1, 2]}>
+              <ActionButton
+                label={t('common.actions.save')}
+                variant={isNew ? 'secondary' : 'primary'}
+                isBusy={isSaving && !isNew}
+                isDisabled={isSaving && isNew}
+                onPress={() => submitForm('CLOSE')}
+              />
+              {isNew && (
+                <ActionButton
+                  label={t('properties.form.saveAndVisit')}
+                  isBusy={isSaving}
+                  onPress={() => submitForm('VISIT')}
+                />
+              )}
+            </Columns>
           </>
         }
       >

@@ -1,4 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -63,13 +63,16 @@ export function PropertyList({
     }
   }, [filter, hasLayout, searchText, targetIndex]);
 
-  function renderEntry({item: entry}: {item: ListEntry}): ReactElement {
+  function renderEntry({item: entry, target}: ListRenderItemInfo<ListEntry>): ReactElement {
     return entry.kind === 'HEADER' ? (
-      <BlockHeader
-        neighbourhood={entry.block.neighbourhood}
-        block={entry.block.block}
-        workDay={latestWorkDay}
-      />
+      // The sticky copy would make a screen reader announce the header twice.
+      <View aria-hidden={target === 'StickyHeader'}>
+        <BlockHeader
+          neighbourhood={entry.block.neighbourhood}
+          block={entry.block.block}
+          workDay={latestWorkDay}
+        />
+      </View>
     ) : (
       <PropertyListRow
         item={entry.item}
