@@ -7,6 +7,7 @@ import {Columns} from '../../../shared/components/layout/Columns';
 import {IconButton} from '../../../shared/components/ui/IconButton';
 import {colors, radii, spacing} from '../../../theme';
 import {useTubeEndDefault} from '../hooks/useTubeEndDefault';
+import {RowErrors} from './RowErrors';
 import {SampleCategoryField} from './SampleCategoryField';
 import {SampleResultField} from './SampleResultField';
 import {SampleSplitOffer} from './SampleSplitOffer';
@@ -30,20 +31,23 @@ export function SampleFieldset({
 }: SampleFieldsetProps): ReactElement {
   const {t} = useTranslation();
   useTubeEndDefault(sampleIndex);
+  const names = NUMBER_FIELDS.map(fieldName => `samples.${sampleIndex}.${fieldName}`);
   return (
     <View style={styles.fieldset}>
       <Columns>
-        {NUMBER_FIELDS.map(fieldName => (
+        {NUMBER_FIELDS.map((fieldName, index) => (
           <TextField
             key={fieldName}
-            name={`samples.${sampleIndex}.${fieldName}`}
+            name={names[index]}
             label={t(`visits.samples.${fieldName}`)}
             inputMode={fieldName === 'sampleNumber' ? 'text' : 'numeric'}
             autoCapitalize="characters"
             selectTextOnFocus
+            isErrorTextHidden
           />
         ))}
       </Columns>
+      <RowErrors names={names} />
       <SampleSplitOffer sampleIndex={sampleIndex} onSplit={onSplit} />
       <View style={styles.categoryRow}>
         <View style={styles.category}>
