@@ -57,7 +57,7 @@ describe('editing a visit', () => {
   it('removes the findings of a visit that becomes refused', async () => {
     const {database} = await renderPastVisit({visits});
     await selectOption('Refused');
-    await pressButton('Clear and mark');
+    await pressButton('Confirm');
 
     await pressButton('Save visit');
 

@@ -136,7 +136,7 @@ describe('switching a visit to pending', () => {
   it('clears the counts and samples when it is confirmed', async () => {
     await switchFilledVisitToClosed();
 
-    await pressButton('Clear and mark');
+    await pressButton('Confirm');
 
     expect(screen.getByLabelText('B inspected')).toHaveDisplayValue('0');
     expect(screen.queryByLabelText('Initial tube')).toBeNull();

@@ -8,9 +8,10 @@ async function openNextVisit({preview, t}: ScreenshotContext) {
 }
 
 async function scrollToSection({preview}: ScreenshotContext, title: string) {
-  await preview.page
-    .getByRole('heading', {name: title, exact: true})
-    .evaluate(heading => heading.parentElement?.parentElement?.scrollIntoView());
+  const heading = preview.page.getByRole('heading', {name: title, exact: true});
+  // Waits for the form's own scroll to the focused field to end.
+  await heading.click({trial: true});
+  await heading.evaluate(element => element.parentElement?.parentElement?.scrollIntoView());
 }
 
 async function enterCounts(
@@ -51,6 +52,7 @@ defineScreenshots('visit form', async context => {
   await preview.pressButton(t('visits.samples.otherCategories'));
   await preview.enterText(t('visits.treatment.treatedDeposits'), '9');
   await preview.pressButton(t('visits.save'));
+  await expect(preview.page.getByLabel(t('visits.samples.tubeStart'))).toBeFocused();
   await captureState('visit-sample-invalid');
 
   await preview.enterText(t('visits.treatment.larvicide.quantity'), '1.2,3');
@@ -63,7 +65,7 @@ defineScreenshots('visit form', async context => {
 
   await preview.selectOption(t('terms.pendingStatuses.REFUSED'));
   await captureState('visit-clear-findings');
-  await preview.pressButton(t('visits.clearFindings.confirm'));
+  await preview.pressButton(t('common.actions.confirm'));
   await captureState('visit-refused');
 
   await preview.enableFault('WRITE_STALL');

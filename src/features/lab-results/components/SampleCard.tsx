@@ -35,8 +35,8 @@ export function SampleCard({sample, onResultChange}: SampleCardProps): ReactElem
     tubeStart,
     tubeEnd,
   });
+  const address = formatStreetAddress(sample.address);
   const details = joinDetails([
-    formatStreetAddress(sample.address),
     depositCategory && `${depositCategory} ${t(`terms.depositCategories.${depositCategory}`)}`,
     agentName !== settings.agentName && agentName,
   ]);
@@ -49,7 +49,7 @@ export function SampleCard({sample, onResultChange}: SampleCardProps): ReactElem
   return (
     <SurfaceCard>
       <Touchable
-        aria-label={joinDetails([title, details])}
+        aria-label={joinDetails([title, address, details])}
         accessibilityHint={t('labResults.openVisit')}
         onPress={() => navigation.navigate('VisitForm', {visitId})}
         style={styles.summary}
@@ -58,8 +58,13 @@ export function SampleCard({sample, onResultChange}: SampleCardProps): ReactElem
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color={colors.secondaryText}>
-            {details}
+            {address}
           </AppText>
+          {details !== '' && (
+            <AppText variant="captionStrong" color={colors.secondaryText}>
+              {details}
+            </AppText>
+          )}
         </View>
         <Icon name="chevron-forward" color={colors.secondaryText} />
       </Touchable>

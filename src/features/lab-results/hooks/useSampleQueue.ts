@@ -31,7 +31,7 @@ export function useSampleQueue(): SampleQueue {
   });
   const countQuery = useDatabaseQuery(['awaitingSampleCount'], countSamplesAwaitingResult);
   return {
-    query,
+    query: {...query, refetch: () => Promise.all([query.refetch(), countQuery.refetch()])},
     awaitingCount: countQuery.data,
     status,
     searchText,

@@ -35,7 +35,7 @@ export function PendingStatusField({previousTreatment}: PendingStatusFieldProps)
       ...APPEARANCES[pendingStatus],
       title: t(`visits.clearFindings.${pendingStatus}`),
       message: t('visits.clearFindings.message'),
-      confirmLabel: t('visits.clearFindings.confirm'),
+      confirmLabel: t('common.actions.confirm'),
     });
   }
 

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {TextField} from '../../../shared/components/form/TextField';
 import {Columns} from '../../../shared/components/layout/Columns';
 import {ProductSuggestions} from './ProductSuggestions';
+import {RowErrors} from './RowErrors';
 
 export const TREATMENT_COLUMN_WEIGHTS = [3, 2];
 
@@ -29,6 +30,7 @@ export function ProductFields({kind, suggestions, isDisabled}: ProductFieldsProp
           placeholder={t('visits.treatment.productPlaceholder')}
           nextFieldName={names.quantity}
           isDisabled={isDisabled}
+          isErrorTextHidden
         />
         <TextField
           name={names.quantity}
@@ -39,8 +41,10 @@ export function ProductFields({kind, suggestions, isDisabled}: ProductFieldsProp
           inputMode="decimal"
           selectTextOnFocus
           isDisabled={isDisabled}
+          isErrorTextHidden
         />
       </Columns>
+      <RowErrors names={[names.product, names.quantity]} />
       {!isDisabled && <ProductSuggestions name={names.product} suggestions={suggestions} />}
     </>
   );

@@ -49,13 +49,14 @@ export function SampleFieldset({
       </Columns>
       <RowErrors names={names} />
       <SampleSplitOffer sampleIndex={sampleIndex} onSplit={onSplit} />
-      <View style={styles.categoryRow}>
-        <View style={styles.category}>
-          <SampleCategoryField sampleIndex={sampleIndex} onChange={onCategoryChange} />
-        </View>
-        <IconButton icon="trash-outline" label={t('visits.samples.remove')} onPress={onRemove} />
-      </View>
-      <SampleResultField sampleIndex={sampleIndex} isInitiallyExpanded={isSavedVisit} />
+      <SampleCategoryField sampleIndex={sampleIndex} onChange={onCategoryChange} />
+      <SampleResultField
+        sampleIndex={sampleIndex}
+        isInitiallyExpanded={isSavedVisit}
+        trailing={
+          <IconButton icon="trash-outline" label={t('visits.samples.remove')} onPress={onRemove} />
+        }
+      />
     </View>
   );
 }
@@ -68,6 +69,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  categoryRow: {flexDirection: 'row', alignItems: 'flex-end', marginRight: -spacing.sm},
-  category: {flex: 1},
 });

@@ -12,6 +12,9 @@ import {joinDetails} from '../../../shared/utils/text';
 import {useVisitForm} from '../hooks/useVisitForm';
 import {VisitFields} from './VisitFields';
 
+/** The header would cut a longer title before the house number. */
+const MAX_TITLE_LENGTH = 32;
+
 interface VisitFormProps {
   snapshot: VisitFormSnapshot;
 }
@@ -20,11 +23,15 @@ export function VisitForm({snapshot}: VisitFormProps): ReactElement {
   const {t} = useTranslation();
   const {form, submitForm, isSaving, confirmDeletion, refreshLocation} = useVisitForm(snapshot);
   const {property, storedVisit, presetLocation} = snapshot;
+  const address = formatStreetAddress(property);
+  const isLongAddress = address.length > MAX_TITLE_LENGTH;
 
   const header = (
     <ScreenHeader
-      title={formatStreetAddress(property)}
+      title={isLongAddress ? property.street : address}
       subtitle={joinDetails([
+        isLongAddress && t('visits.houseNumber', {number: property.number}),
+        isLongAddress && property.complement,
         t('terms.namedBlock', {block: property.block}),
         t(`terms.propertyTypes.${property.type}`),
       ])}

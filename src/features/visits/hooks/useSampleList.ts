@@ -8,6 +8,12 @@ import type {VisitFormValues} from '../../../domain/visits/visitSchema';
 /** A new sample is already filled in, so it must not open the keyboard. */
 const NO_FOCUS = {shouldFocus: false};
 
+/**
+ * A blocked save focuses the first error in registration order. Any `rules` object registers the
+ * array at once, which puts samples that are added later ahead of the treatment fields.
+ */
+const NO_RULES = {};
+
 interface SampleList {
   sampleKeys: string[];
   addSample(): void;
@@ -19,7 +25,11 @@ interface SampleList {
 
 export function useSampleList(otherSamples: readonly Sample[]): SampleList {
   const {clearErrors, control, getValues, setValue} = useFormContext<VisitFormValues>();
-  const {fields, append, insert, remove} = useFieldArray({control, name: 'samples'});
+  const {fields, append, insert, remove} = useFieldArray({
+    control,
+    name: 'samples',
+    rules: NO_RULES,
+  });
 
   function raiseInspectedCount(category: DepositCategory | null): void {
     if (category === null) {

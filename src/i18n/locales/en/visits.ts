@@ -1,5 +1,6 @@
 export const visits = {
   title: 'Visit',
+  houseNumber: 'No. {{number}}',
   save: 'Save visit',
   saved: 'Visit to no. {{number}} saved',
   undone: 'Visit undone',
@@ -50,7 +51,6 @@ export const visits = {
     CLOSED: 'Mark as closed?',
     REFUSED: 'Mark as refused?',
     message: 'The deposits, samples and treatment entered for this visit will be cleared.',
-    confirm: 'Clear and mark',
   },
   workDayOffer: {
     title: 'Open a work day in {{neighbourhood}}?',

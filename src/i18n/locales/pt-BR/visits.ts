@@ -2,6 +2,7 @@ import type {Translations} from '../en';
 
 export const visits: Translations['visits'] = {
   title: 'Visita',
+  houseNumber: 'Nº {{number}}',
   save: 'Salvar visita',
   saved: 'Visita ao nº {{number}} salva',
   undone: 'Visita desfeita',
@@ -56,7 +57,6 @@ export const visits: Translations['visits'] = {
     CLOSED: 'Marcar como fechado?',
     REFUSED: 'Marcar como recusado?',
     message: 'Os depósitos, as amostras e o tratamento preenchidos nesta visita serão apagados.',
-    confirm: 'Apagar e marcar',
   },
   workDayOffer: {
     title: 'Abrir um dia de trabalho no bairro {{neighbourhood}}?',
