@@ -56,7 +56,7 @@ describe('a visit added to a past work day', () => {
   async function addPastVisit() {
     const app = await renderApp(buildVisitSeed({visits: [buildPastVisit()]}));
     await openHomeLink('Bulletins');
-    await pressButton(/8\s*Mar/);
+    await pressButton('8');
     await pressButton('Add a visit');
     await openProperty('152');
     await pressButton('Save visit');

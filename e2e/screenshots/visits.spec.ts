@@ -9,8 +9,6 @@ async function openNextVisit({preview, t}: ScreenshotContext) {
 
 async function scrollToSection({preview}: ScreenshotContext, title: string) {
   const heading = preview.page.getByRole('heading', {name: title, exact: true});
-  // Waits for the form's own scroll to the focused field to end.
-  await heading.click({trial: true});
   await heading.evaluate(element => element.parentElement?.parentElement?.scrollIntoView());
 }
 
@@ -38,12 +36,11 @@ defineScreenshots('visit form', async context => {
 
   await enterCounts(context, 'A2', '2', '1');
   await captureState('visit-filled');
-  await preview.pressButton(t('visits.samples.add'));
-  await preview.selectOption(/^B · /);
   await preview.enterText(t('visits.treatment.larvicide.product'), 'Bti WDG');
   await preview.enterText(t('visits.treatment.larvicide.quantity'), '1,5');
   await preview.enterText(t('visits.treatment.treatedDeposits'), '1');
-  await preview.page.keyboard.press('Enter');
+  await preview.pressButton(t('visits.samples.add'));
+  await preview.selectOption(/^B · /);
   await scrollToSection(context, t('visits.samples.title'));
   await captureAllWidths('visit-samples');
 
