@@ -45,6 +45,8 @@ describe('a file as people save it', () => {
     ['a delimiter after each data row', `${HEADER}\n${FIRST_ROW};\n${SECOND_ROW};\n`],
     ['no trailing empty cells', CLEAN_FILE.replace('12;', '12')],
     ['an empty first column', `;${HEADER}\n;${FIRST_ROW}\n;${SECOND_ROW}\n`],
+    ['a row of totals', `${CLEAN_FILE}TOTAL;;;2;\r\n`],
+    ['house numbers saved with decimals', CLEAN_FILE.replace(/;(1\d);/g, ';$1.0;')],
     ['a repeated header', `${HEADER}\n${FIRST_ROW}\n\ufeff${HEADER}\n${SECOND_ROW}\n`],
     ['English headers', CLEAN_FILE.replace(HEADER, 'Neighbourhood;Block;Street;Number;Complement')],
     ['synonyms', CLEAN_FILE.replace(HEADER, 'Bairro;Quadra;Endereço;Nº;Compl.')],

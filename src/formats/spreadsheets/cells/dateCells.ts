@@ -3,8 +3,9 @@ import {MAX_CYCLE, MAX_YEAR, MIN_YEAR} from '../../../config/limits';
 import type {LocalDate, LocalTime} from '../../../domain/dates';
 import {createIntegerSchema} from '../../../domain/fieldSchemas';
 import {normalizeText} from '../../../shared/utils/text';
-import {createCellError, parseWithSchema} from './cellErrors';
+import {createCellError} from './cellErrors';
 import {rejectEmpty} from './emptyCells';
+import {parseInteger} from './numberCells';
 
 interface DateParts {
   year: number;
@@ -17,10 +18,10 @@ const TIME_SUFFIX_PATTERN = /[ t]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?( ?[ap]m)?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]{3,9})[-/. ]+(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{4}|\d{2})$/;
 const TIME_PATTERN = /^(\d{1,2})(?:h|[:h]([0-5]\d)(?::[0-5]\d)?) ?(?:([ap])\.?m\.?)?$/;
-const CYCLE_PATTERN = /^(\d+)(?:[º°o]|[.,]0{1,2})?(?: ?\/ ?(\d{4}|\d{2}))?$/;
+const CYCLE_PATTERN = /^(\d+)[º°o]?(?: ?\/ ?(\d{4}|\d{2}))?$/;
 
 /** The first three letters of each month, in English and Portuguese. */
-const MONTH_PREFIXES = [
+export const MONTH_PREFIXES = [
   ['jan'],
   ['feb', 'fev'],
   ['mar'],
@@ -113,8 +114,8 @@ function parseTime(text: string): LocalTime {
 function parseCycle(text: string): {cycle: number; cycleYear: number | null} {
   const [, cycleText = text, yearText] = CYCLE_PATTERN.exec(text) ?? [];
   return {
-    cycle: parseWithSchema(cycleSchema, cycleText),
-    cycleYear: yearText ? parseWithSchema(yearSchema, expandYear(yearText)) : null,
+    cycle: parseInteger(cycleText, cycleSchema),
+    cycleYear: yearText ? parseInteger(expandYear(yearText), yearSchema) : null,
   };
 }
 

@@ -46,12 +46,16 @@ function parseGroupedNumber<Value>(
   return parseWithSchema(schema, String(value));
 }
 
+export function parseInteger<Value>(text: string, schema: z.ZodType<Value, string>): Value {
+  return parseGroupedNumber(text, AMBIGUOUS_INTEGER_PATTERN, schema);
+}
+
 /** An empty cell is null. */
 export function createIntegerFormat(min: number, max: number): CellFormat<number | null> {
   const schema = createOptionalIntegerSchema(min, max);
   return allowEmpty({
     type: 'number',
-    parse: text => parseGroupedNumber(text, AMBIGUOUS_INTEGER_PATTERN, schema),
+    parse: text => parseInteger(text, schema),
   });
 }
 

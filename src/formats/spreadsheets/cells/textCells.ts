@@ -12,8 +12,11 @@ export function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
-function unescapeFormula(text: string): string {
-  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+/** Removes the apostrophe of escapeFormula, and the decimals of a house number saved as `120.0`. */
+function decodeText(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text)
+    ? text.slice(1)
+    : text.replace(/^(\d+)[.,]00?$/, '$1');
 }
 
 /** Returns the form in which headers and codes are compared: lower-case letters and digits. */
@@ -23,10 +26,10 @@ export function getLookupKey(text: string): string {
 
 export const OPTIONAL_TEXT: CellFormat<string | null> = {
   type: 'text',
-  parse: text => parseWithSchema(optionalTextSchema, unescapeFormula(text)),
+  parse: text => parseWithSchema(optionalTextSchema, decodeText(text)),
 };
 
 export const REQUIRED_TEXT = rejectEmpty({
   type: 'text',
-  parse: text => parseWithSchema(requiredTextSchema, unescapeFormula(text)),
+  parse: text => parseWithSchema(requiredTextSchema, decodeText(text)),
 });

@@ -25,7 +25,7 @@ export interface Column<Row, Value = unknown> extends ImportColumn<Value> {
   getValue(row: Row): CellValue;
 }
 
-export type HeaderKey = keyof typeof englishTexts.headers;
+type HeaderKey = keyof typeof englishTexts.headers;
 
 const DEFAULT_WIDTH = 12;
 

@@ -1,96 +1,103 @@
-import {z} from 'zod';
-import {
-  MAX_RESIDENT_COUNT,
-  MAX_TEXT_LENGTH,
-  MAX_TUBE_NUMBER,
-  MAX_YEAR,
-  MIN_YEAR,
-} from '../../../config/limits';
-import {DEPOSIT_CATEGORIES, LOCALITY_TYPES} from '../../../domain/codes';
+import type {Visit} from '../../../domain/records';
+import {TABLE_FORMATS} from '../../backup/backupFormat';
+import type {ValueCheck} from '../../backup/valueChecks';
 
 // The stored fields that no bulletin column shows. Their order is part of the file format.
 
 /** Converts between the fields of a record and the list of their values, which is half as long. */
 interface FieldList<Fields> {
   listValues(fields: Fields): unknown[];
-  schema: z.ZodType<Fields>;
+  /** Throws when `values` does not pass the checks that a backup applies to the same fields. */
+  parseValues(values: unknown): Fields;
 }
 
-function defineFieldList<Schema extends z.ZodObject>(
-  fieldsSchema: Schema,
-): FieldList<z.output<Schema>> {
-  const fieldNames = Object.keys(fieldsSchema.shape);
+interface RecordChecks<Item> {
+  columns: Record<keyof Item, ValueCheck>;
+  isConsistent?(record: Item): boolean;
+}
+
+/** A product that has no quantity is stored for the next visit, but no column shows it. */
+export interface UnappliedProducts {
+  unappliedLarvicide: string | null;
+  unappliedAdulticide: string | null;
+}
+
+type VisitFields = UnappliedProducts &
+  Pick<Visit, 'id' | 'updatedAt' | 'deletedAt' | 'createdAt' | 'isLowAccuracy'>;
+
+/** `fieldNames` must include every field that `isConsistent` reads. */
+function defineFieldList<Item, Name extends keyof Item>(
+  {columns, isConsistent = () => true}: RecordChecks<Item>,
+  fieldNames: readonly Name[],
+): FieldList<Pick<Item, Name>> {
   return {
     listValues: fields => fieldNames.map(name => fields[name]),
-    schema: z.preprocess(
-      values =>
-        Array.isArray(values) && values.length === fieldNames.length
-          ? Object.fromEntries(fieldNames.map((name, index) => [name, values[index]]))
-          : null,
-      fieldsSchema,
-    ),
+    parseValues(values) {
+      if (!Array.isArray(values) || values.length !== fieldNames.length) {
+        throw new Error(`values must be an array of ${fieldNames.length} items`);
+      }
+      const fields = {} as Item;
+      fieldNames.forEach((name, index) => {
+        fields[name] = values[index];
+      });
+      if (!fieldNames.every(name => columns[name](fields[name])) || !isConsistent(fields)) {
+        throw new Error(`values are not valid for the fields ${fieldNames.join(', ')}`);
+      }
+      return fields;
+    },
   };
 }
 
-const textSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
-const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
-const tubeNumberSchema = z.int().min(0).max(MAX_TUBE_NUMBER);
-const mergeShape = {
-  id: z.guid(),
-  updatedAt: timestampSchema,
-  deletedAt: timestampSchema.nullable(),
+const MERGE_FIELD_NAMES = ['id', 'updatedAt', 'deletedAt'] as const;
+
+const VISIT_CHECKS: RecordChecks<VisitFields> = {
+  columns: {
+    ...TABLE_FORMATS.visits.columns,
+    unappliedLarvicide: TABLE_FORMATS.treatments.columns.larvicideProduct,
+    unappliedAdulticide: TABLE_FORMATS.treatments.columns.adulticideProduct,
+  },
 };
 
-export const VISIT_FIELDS = defineFieldList(
-  z.object({
-    ...mergeShape,
-    createdAt: timestampSchema,
-    isLowAccuracy: z.boolean(),
-    unappliedLarvicide: textSchema.nullable(),
-    unappliedAdulticide: textSchema.nullable(),
-  }),
-);
+export const VISIT_FIELDS = defineFieldList(VISIT_CHECKS, [
+  ...MERGE_FIELD_NAMES,
+  'createdAt',
+  'isLowAccuracy',
+  'unappliedLarvicide',
+  'unappliedAdulticide',
+]);
 
-export const SAMPLE_FIELDS = defineFieldList(
-  z.object({
-    id: z.guid(),
-    sampleNumber: textSchema,
-    tubeStart: tubeNumberSchema,
-    tubeEnd: tubeNumberSchema,
-    depositCategory: z.enum(DEPOSIT_CATEGORIES).nullable(),
-    isPositive: z.boolean().nullable(),
-    hasAlbopictus: z.boolean().nullable(),
-    resultUpdatedAt: timestampSchema.nullable(),
-  }),
-);
+export const SAMPLE_FIELDS = defineFieldList(TABLE_FORMATS.samples, [
+  'id',
+  'sampleNumber',
+  'tubeStart',
+  'tubeEnd',
+  'depositCategory',
+  'isPositive',
+  'hasAlbopictus',
+  'resultUpdatedAt',
+]);
 
-export const PROPERTY_FIELDS = defineFieldList(
-  z
-    .object({
-      ...mergeShape,
-      createdAt: timestampSchema,
-      isActive: z.boolean(),
-      residentCount: z.int().min(0).max(MAX_RESIDENT_COUNT).nullable(),
-      latitude: z.number().min(-90).max(90).nullable(),
-      longitude: z.number().min(-180).max(180).nullable(),
-      gpsAccuracyM: z.number().min(0).nullable(),
-      isLowAccuracy: z.boolean(),
-    })
-    .refine(({latitude, longitude}) => (latitude === null) === (longitude === null)),
-);
+export const PROPERTY_FIELDS = defineFieldList(TABLE_FORMATS.properties, [
+  ...MERGE_FIELD_NAMES,
+  'createdAt',
+  'isActive',
+  'residentCount',
+  'latitude',
+  'longitude',
+  'gpsAccuracyM',
+  'isLowAccuracy',
+]);
 
-export const WORK_DAY_FIELDS = defineFieldList(
-  z.object({
-    ...mergeShape,
-    cycleYear: z.int().min(MIN_YEAR).max(MAX_YEAR),
-    neighbourhood: textSchema,
-    agentCode: textSchema.nullable(),
-    localityCode: textSchema.nullable(),
-    localityCategory: textSchema.nullable(),
-    zone: textSchema.nullable(),
-    localityType: z.enum(LOCALITY_TYPES).nullable(),
-    isLocalityCompleted: z.boolean().nullable(),
-    stratum: textSchema.nullable(),
-    completedBlocks: z.array(textSchema),
-  }),
-);
+export const WORK_DAY_FIELDS = defineFieldList(TABLE_FORMATS.workDays, [
+  ...MERGE_FIELD_NAMES,
+  'cycleYear',
+  'neighbourhood',
+  'agentCode',
+  'localityCode',
+  'localityCategory',
+  'zone',
+  'localityType',
+  'isLocalityCompleted',
+  'stratum',
+  'completedBlocks',
+]);

@@ -21,13 +21,16 @@ type VisitReference = Pick<Visit, 'id' | 'workDayId'>;
 /** Keeps a cell well under the 32,767 characters at which Excel cuts it. */
 const DELETED_VISITS_PER_CELL = 10;
 
+const listSchema = z.array(z.unknown());
+const originalTextsSchema = z.record(z.string(), z.string());
+
 /** Merge data is JSON, which spreadsheet programs keep as text in every locale. */
-function createJsonFormat<Value>(schema: z.ZodType<Value>): CellFormat<Value> {
+function createJsonFormat<Value>(parseJson: (json: unknown) => Value): CellFormat<Value> {
   return {
     type: 'text',
     parse(text) {
       try {
-        return schema.parse(JSON.parse(text));
+        return parseJson(JSON.parse(text));
       } catch {
         throw createCellError('damagedMergeData', text);
       }
@@ -56,27 +59,29 @@ function stringifyVisitFields(visit: Visit): string {
 }
 
 export const MERGE_COLUMNS = {
-  visitData: defineColumn('visitData', rejectEmpty(createJsonFormat(VISIT_FIELDS.schema)), row =>
-    stringifyVisitFields(row.visit),
+  visitData: defineColumn(
+    'visitData',
+    rejectEmpty(createJsonFormat(VISIT_FIELDS.parseValues)),
+    row => stringifyVisitFields(row.visit),
   ),
   sampleData: defineColumn(
     'sampleData',
-    allowEmpty(createJsonFormat(z.array(SAMPLE_FIELDS.schema))),
+    allowEmpty(createJsonFormat(json => listSchema.parse(json).map(SAMPLE_FIELDS.parseValues))),
     row => stringifyList(row.visit.samples.map(SAMPLE_FIELDS.listValues)),
   ),
   propertyData: defineColumn(
     'propertyData',
-    rejectEmpty(createJsonFormat(PROPERTY_FIELDS.schema)),
+    rejectEmpty(createJsonFormat(PROPERTY_FIELDS.parseValues)),
     row => JSON.stringify(PROPERTY_FIELDS.listValues(row.property)),
   ),
   workDayData: defineColumn(
     'workDayData',
-    rejectEmpty(createJsonFormat(WORK_DAY_FIELDS.schema)),
+    rejectEmpty(createJsonFormat(WORK_DAY_FIELDS.parseValues)),
     row => JSON.stringify(WORK_DAY_FIELDS.listValues(row.workDay)),
   ),
   originalTexts: defineColumn(
     'originalTexts',
-    allowEmpty(createJsonFormat(z.record(z.string(), z.string()))),
+    allowEmpty(createJsonFormat(json => originalTextsSchema.parse(json))),
     row => {
       const texts = findConvertibleTexts(row);
       return texts && JSON.stringify(texts);
@@ -90,11 +95,11 @@ export const LOSSLESS_VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
   ...Object.values(MERGE_COLUMNS),
 ];
 
+const nestedRowsSchema = z.array(z.array(z.string()).length(LOSSLESS_VISIT_COLUMNS.length));
+
 /** Holds each deleted visit as a nested row of LOSSLESS_VISIT_COLUMNS. */
 export const DELETED_VISITS_COLUMN: ImportColumn<string[][] | null> = {
-  ...allowEmpty(
-    createJsonFormat(z.array(z.array(z.string()).length(LOSSLESS_VISIT_COLUMNS.length))),
-  ),
+  ...allowEmpty(createJsonFormat(json => nestedRowsSchema.parse(json))),
   headers: getHeaders('deletedVisits'),
 };
 

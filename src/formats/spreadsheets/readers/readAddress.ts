@@ -1,15 +1,12 @@
 import type {Address, Coordinates} from '../../../domain/records';
 import {createRowMessage} from '../cells/cellErrors';
+import {isConvertedAddressText} from '../cells/convertedTexts';
 import type {ImportColumn} from '../columns/Column';
 import {PROPERTY_COLUMNS} from '../columns/propertyColumns';
 import {parseCell, RowError, type TableRow} from '../table/TableRow';
 
 const {neighbourhood, block, blockSequence, street, number, numberSequence, complement} =
   PROPERTY_COLUMNS;
-
-/** What a spreadsheet program makes of `12/1` (a date) or of a failed formula (`#REF!`). */
-const CONVERTED_TEXT_PATTERN =
-  /^(\d{4}-\d\d-\d\d|\d\d?\/\d\d?\/20\d\d|\d\d?[-/](jan|fe[bv]|ma[riy]|a[bp]r|ju[nl]|ago|aug|se[pt]|o[cu]t|nov|de[cz])|#[a-z/0]+[!?]|#n\/[ad])$/i;
 
 function readWithSequence(
   row: TableRow,
@@ -38,7 +35,7 @@ export function readAddress(row: TableRow, defaultBlock = ''): Address {
 export function assertAddressUnconverted(row: TableRow): void {
   for (const column of [neighbourhood, block, street, number, complement]) {
     const text = row.getText(column);
-    if (CONVERTED_TEXT_PATTERN.test(text)) {
+    if (isConvertedAddressText(text)) {
       throw new RowError(column, createRowMessage('convertedText', {text}));
     }
   }

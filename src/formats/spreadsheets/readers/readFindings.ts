@@ -16,6 +16,7 @@ import {
   INSPECTION_COLUMNS,
   TREATMENT_COLUMNS,
 } from '../columns/visitColumns';
+import type {UnappliedProducts} from '../merge-data/storedFields';
 import {RowError, type TableRow} from '../table/TableRow';
 
 /** Each tube becomes a sample, so a mistyped last number must not create thousands. */
@@ -46,11 +47,7 @@ export function readDepositCounts(row: TableRow): DepositCount[] {
   );
 }
 
-/** The merge data holds a product that has no quantity, since the columns do not show it. */
-export function readTreatment(
-  row: TableRow,
-  mergeData?: {unappliedLarvicide: string | null; unappliedAdulticide: string | null},
-): Treatment | null {
+export function readTreatment(row: TableRow, mergeData?: UnappliedProducts): Treatment | null {
   const treatment: Treatment = {
     larvicideProduct:
       row.read(TREATMENT_COLUMNS.larvicideProduct) ?? mergeData?.unappliedLarvicide ?? null,

@@ -14,6 +14,7 @@ export interface RowBatch {
 }
 
 const MAX_INVALID_ROW_COUNT = 20_000;
+const TOTAL_LABEL_PATTERN = /^\s*(sub)?(totals?|totais|total geral):?\s*$/i;
 
 export function isEmptyCell(text: string): boolean {
   return text.trim() === '';
@@ -26,6 +27,10 @@ export function isDataRow({lineNumber, cells}: RawRow, header: TableHeader): boo
     !cells.every(isEmptyCell) &&
     !header.names.every((name, index) => name === cells[index]?.trim())
   );
+}
+
+function isTotalRow({cells}: RawRow): boolean {
+  return TOTAL_LABEL_PATTERN.test(cells.find(text => !isEmptyCell(text)) ?? '');
 }
 
 function collectRow(
@@ -72,7 +77,7 @@ export async function readTable(
     for (const rawRow of rows.filter(row => isDataRow(row, header))) {
       const row = new TableRow(layout, rawRow);
       const invalidRow = describeFault(rawRow, header) ?? collectRow(collector, row, header);
-      if (invalidRow) {
+      if (invalidRow && !isTotalRow(rawRow)) {
         invalidRows.push(invalidRow);
       }
       dateOrderCheck.addRow(row);
