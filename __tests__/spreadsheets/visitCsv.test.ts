@@ -193,6 +193,20 @@ describe('an export that was saved again', () => {
     expect(await readRecords(text)).toEqual(toRecordSet([FULL_ROW]));
   });
 
+  it.each([
+    ['1.234', '1234'],
+    ['408.10', '408,1'],
+    ['1E5', '1.00E+05'],
+    ['(2)', '-2'],
+    ['Mar 2', '03/01/02'],
+  ])('restores the house number %s from %s', async (number, savedText) => {
+    const text = editCsv(formatVisitCsv([buildVisitRow({property: {number}})]), {
+      Número: savedText,
+    });
+
+    expect((await readRecords(text)).properties).toMatchObject([{number}]);
+  });
+
   it('keeps the cells that a person corrected', async () => {
     const text = editCsv(formatVisitCsv([FULL_ROW]), {Quarteirão: '8', A2: '5'});
 

@@ -62,9 +62,13 @@ function parseLeadingNumber(text: string): number {
 
 /** Whether a spreadsheet program, not a person, changed `originalText` into `cellText`. */
 export function isConversionOf(cellText: string, originalText: string): boolean {
-  return /^[\d.,]+$/.test(cellText)
-    ? parseLeadingNumber(cellText) === parseLeadingNumber(originalText)
-    : POSSIBLY_CONVERTED_PATTERN.test(cellText);
+  if (!/^[\d.,]+$/.test(cellText)) {
+    return POSSIBLY_CONVERTED_PATTERN.test(cellText);
+  }
+  const ungroupedText = originalText.replace(/[.,](?=\d{3}\b)/g, '');
+  return (
+    cellText === ungroupedText || parseLeadingNumber(cellText) === parseLeadingNumber(originalText)
+  );
 }
 
 /** Whether `text` is a conversion that nobody would type as part of an address. */

@@ -18,7 +18,6 @@ import {
   ACTIVITY,
   PENDING_STATUS,
   PENDING_STATUS_CODES,
-  PROPERTY_TYPE,
   VISIT_TYPE,
   VISIT_TYPE_CODES,
 } from '../cells/codeCells';

@@ -7,7 +7,6 @@ import type {Column} from '../columns/Column';
 import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
 import {MissingBlockError} from '../MissingBlockError';
 import type {ReadOptions, RowCollector, TableFormat} from '../table/TableFormat';
-import type {TableRow} from '../table/TableRow';
 import {assertAddressUnconverted, readAddress, readCoordinates} from './readAddress';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 
