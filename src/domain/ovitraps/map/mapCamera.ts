@@ -25,6 +25,10 @@ const MIN_FITTED_METRES_PER_PIXEL = 1.5;
 /** A degree of longitude has no length at the poles. */
 const MAX_LATITUDE = 85;
 const FIT_MARGIN = 36;
+/** Keeps the lowest marker clear of the scale bar. */
+const BOTTOM_INSET = 16;
+/** The share of points at each end of an axis that can be outliers. Under 50 points, that is none. */
+const OUTLIER_FRACTION = 0.02;
 const MAX_SCALE_BAR_LENGTH = 140;
 
 export function clampValue(value: number, min: number, max: number): number {
@@ -76,12 +80,30 @@ function getExtent(values: readonly number[]): {center: number; span: number} {
   return {center: (min + max) / 2, span: max - min};
 }
 
+function createInlierPredicate(values: readonly number[]): (value: number) => boolean {
+  const sortedValues = Float64Array.from(values).sort();
+  const trimmedCount = Math.floor(values.length * OUTLIER_FRACTION);
+  const min = sortedValues[trimmedCount];
+  const max = sortedValues[values.length - 1 - trimmedCount];
+  const margin = (max - min) / 2;
+  return value => value >= min - margin && value <= max + margin;
+}
+
+/** Omits the few points that lie far from the rest, as one with a mistyped coordinate does. */
+export function excludeOutliers(points: readonly Coordinates[]): Coordinates[] {
+  const isLatitudeInlier = createInlierPredicate(points.map(point => point.latitude));
+  const isLongitudeInlier = createInlierPredicate(points.map(point => point.longitude));
+  return points.filter(
+    point => isLatitudeInlier(point.latitude) && isLongitudeInlier(point.longitude),
+  );
+}
+
 /** Frames `points`, which must not be empty, below the `topInset` pixels that a notice covers. */
 export function fitCamera(points: readonly Coordinates[], size: MapSize, topInset = 0): MapCamera {
   const latitudes = getExtent(points.map(point => point.latitude));
   const longitudes = getExtent(points.map(point => point.longitude));
   const width = Math.max(FIT_MARGIN, size.width - 2 * FIT_MARGIN);
-  const height = Math.max(FIT_MARGIN, size.height - 2 * FIT_MARGIN - topInset);
+  const height = Math.max(FIT_MARGIN, size.height - 2 * FIT_MARGIN - topInset - BOTTOM_INSET);
   const metresPerPixel = Math.max(
     MIN_FITTED_METRES_PER_PIXEL,
     (longitudes.span * getMetresPerLongitudeDegree(latitudes.center)) / width,
@@ -89,7 +111,7 @@ export function fitCamera(points: readonly Coordinates[], size: MapSize, topInse
   );
   return moveCamera(
     {latitude: latitudes.center, longitude: longitudes.center, metresPerPixel},
-    {x: 0, y: -topInset / 2},
+    {x: 0, y: (BOTTOM_INSET - topInset) / 2},
   );
 }
 

@@ -7,7 +7,7 @@ import type {MapCanvasProps} from '../../../../services/map/MapViewProps';
 import {colors, eggBandColors} from '../../../../theme';
 import {buildDotPaths, buildGridPath} from '../../utils/gridPaths';
 
-const DOT_DIAMETER_M = 160;
+const DOT_DIAMETER_M = 100;
 const MIN_DOT_DIAMETER = 3.5;
 const MAX_DOT_DIAMETER = 9;
 const DOT_OUTLINE_RATIO = 1.35;

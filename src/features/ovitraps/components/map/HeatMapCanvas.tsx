@@ -1,5 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {
+  excludeOutliers,
   fitCamera,
   zoomCamera,
   type MapCamera,
@@ -25,13 +26,18 @@ interface HeatMapCanvasProps {
   heatMap: HeatMapState;
 }
 
-/** Holds the camera, which frames every point until the user moves it. */
+/** Holds the camera, which frames the points, outliers aside, until the user moves it. */
 export function HeatMapCanvas({points, size, topInset, heatMap}: HeatMapCanvasProps): ReactElement {
   const {selectedId, setSelectedId, streetMap} = heatMap;
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+  const [isFramingAll, setIsFramingAll] = useState(false);
+  const framedPoints = useMemo(
+    () => (isFramingAll ? points : excludeOutliers(points)),
+    [isFramingAll, points],
+  );
   const camera = useMemo(
-    () => movedCamera ?? fitCamera(points, size, topInset),
-    [movedCamera, points, size, topInset],
+    () => movedCamera ?? fitCamera(framedPoints, size, topInset),
+    [framedPoints, movedCamera, size, topInset],
   );
   const layers = useMemo(
     () => computeMapLayers(points, camera, size, selectedId),
@@ -44,6 +50,12 @@ export function HeatMapCanvas({points, size, topInset, heatMap}: HeatMapCanvasPr
     setSelectedId(findTappedPointId(layers, offset));
   }
 
+  function frameAllPoints(): void {
+    setIsFramingAll(true);
+    setMovedCamera(null);
+  }
+
+  const isEveryPointFramed = movedCamera === null && framedPoints.length === points.length;
   const canvasProps = {camera, size, layers, onCameraChange: setMovedCamera, onPress: selectPoint};
   return (
     <>
@@ -55,7 +67,7 @@ export function HeatMapCanvas({points, size, topInset, heatMap}: HeatMapCanvasPr
       <ZoomButtons
         onZoomIn={() => setMovedCamera(zoomCamera(camera, ZOOM_FACTOR))}
         onZoomOut={() => setMovedCamera(zoomCamera(camera, 1 / ZOOM_FACTOR))}
-        onShowAll={movedCamera ? () => setMovedCamera(null) : undefined}
+        onShowAll={isEveryPointFramed ? undefined : frameAllPoints}
       />
     </>
   );

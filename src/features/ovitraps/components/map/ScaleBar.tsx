@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getScaleDistance} from '../../../../domain/ovitraps/map/mapCamera';
 import {AppText} from '../../../../shared/components/ui/AppText';
-import {colors, spacing} from '../../../../theme';
+import {colors, radii, spacing} from '../../../../theme';
 
 const METRES_PER_KILOMETRE = 1_000;
 
@@ -32,7 +32,16 @@ export function ScaleBar({metresPerPixel}: ScaleBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scale: {position: 'absolute', left: spacing.lg, bottom: spacing.md},
-  distance: {marginLeft: spacing.sm, marginBottom: -spacing.xxs},
+  scale: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.sm,
+    padding: spacing.xs,
+    paddingTop: 0,
+    borderRadius: radii.bar,
+    backgroundColor: colors.mapBackground,
+    opacity: 0.92,
+  },
+  distance: {marginLeft: spacing.sm, marginBottom: -spacing.xs},
   bar: {height: spacing.sm, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text},
 });
