@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton, selectOption} from '../../test/interactions';
+import {openHomeLink, pressButton, selectOption} from '../../test/interactions';
 import {buildCountedOvitraps, openOvitraps} from '../../test/ovitrapScenarios';
+import {renderApp} from '../../test/renderApp';
 
 async function openFilesMenu(seedData = buildCountedOvitraps([142])) {
   const {services} = await openOvitraps(seedData);
@@ -59,6 +60,18 @@ describe('the ovitrap files menu', () => {
 
     await waitFor(() => expect(shareSheet.shareFiles).toHaveBeenCalled());
     expect(screen.getByRole('button', {name: 'Import and export'})).toBeOnTheScreen();
+  });
+
+  it('lists the weeks after an earlier read has failed', async () => {
+    const {services} = await renderApp(buildCountedOvitraps([142]));
+    services.faults.add('READ_FAILURE');
+    await openHomeLink('Ovitraps');
+    services.faults.delete('READ_FAILURE');
+    await pressButton('Import and export');
+
+    await pressButton(/Weekly sheet/);
+
+    expect(screen.getByRole('radio', {name: 'Week 10 of 2027'})).toBeOnTheScreen();
   });
 
   it('offers no export before the first reading', async () => {

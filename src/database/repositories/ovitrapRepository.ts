@@ -10,7 +10,7 @@ import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 import {listOvitrapReadings} from './ovitrapReadingRepository';
 
-export interface OvitrapInput {
+interface OvitrapInput {
   /** The ovitrap that is being edited. */
   ovitrapId?: string;
   values: OvitrapFormValues;

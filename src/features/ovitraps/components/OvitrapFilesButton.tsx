@@ -17,10 +17,17 @@ import {useReadingExport} from '../../export';
 export function OvitrapFilesButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const weekOptions = useWeekOptions().data ?? [];
+  const weeksQuery = useWeekOptions();
   const exportAction = useReadingExport();
   const printAction = useOvitrapSheet();
   const [openMenu, setOpenMenu] = useState<'FILES' | 'WEEKS' | null>(null);
+
+  function openFilesMenu(): void {
+    if (weeksQuery.error) {
+      weeksQuery.refetch();
+    }
+    setOpenMenu('FILES');
+  }
 
   function closeMenu(): void {
     setOpenMenu(null);
@@ -45,7 +52,7 @@ export function OvitrapFilesButton(): ReactElement {
       <IconButton
         icon="document-text-outline"
         label={t('ovitraps.files.title')}
-        onPress={() => setOpenMenu('FILES')}
+        onPress={openFilesMenu}
       />
       {openMenu === 'FILES' && (
         <BottomSheet title={t('ovitraps.files.title')} onClose={closeMenu}>
@@ -57,7 +64,7 @@ export function OvitrapFilesButton(): ReactElement {
               description={t('ovitraps.files.importDescription')}
               onPress={() => closeMenuAndRun(() => navigation.navigate('Import'))}
             />
-            {weekOptions.length === 0 ? (
+            {weeksQuery.data?.length === 0 ? (
               <AppText variant="detail" color={colors.secondaryText} style={styles.hint}>
                 {t('ovitraps.files.nothingToExport')}
               </AppText>
@@ -92,7 +99,7 @@ export function OvitrapFilesButton(): ReactElement {
       {openMenu === 'WEEKS' && (
         <ChoiceBottomSheet
           label={t('ovitraps.files.weeklySheet')}
-          options={weekOptions}
+          options={weeksQuery.data ?? []}
           value={null}
           onChange={startDate => printAction.runAction(getEpidemiologicalWeek(startDate))}
           onClose={closeMenu}

@@ -4,7 +4,7 @@ import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useServices} from '../../../shared/hooks/useServices';
 import {useSettings} from '../../../shared/hooks/useSettings';
 
-export type StreetMapStatus = 'UNAVAILABLE' | 'NEEDS_CONSENT' | 'VISIBLE' | 'HIDDEN' | 'TIMED_OUT';
+type StreetMapStatus = 'UNAVAILABLE' | 'NEEDS_CONSENT' | 'VISIBLE' | 'HIDDEN' | 'TIMED_OUT';
 
 export interface StreetMapState {
   status: StreetMapStatus;

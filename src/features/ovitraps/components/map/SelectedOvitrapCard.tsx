@@ -32,7 +32,7 @@ export function SelectedOvitrapCard({
       style={styles.card}
     >
       <InlineStack>
-        <AppText variant="title" numberOfLines={1} style={styles.code}>
+        <AppText variant="title" numberOfLines={2} style={styles.code}>
           {ovitrap.code}
         </AppText>
         <ReadingPill reading={reading} />

@@ -47,30 +47,23 @@ export function ReadingBottomSheet(props: ReadingFormOptions): ReactElement {
         </FormScrollView>
       </FormProvider>
       <View style={styles.actions}>
-        {reading ? (
-          <Columns>
+        <Columns weights={reading ? [1, 1] : [1, 2]}>
+          {reading ? (
             <DeleteReadingButton reading={reading} onDeleted={onClose} />
-            <ActionButton
-              label={t('common.actions.save')}
-              isBusy={isSaving}
-              onPress={() => submitForm('CLOSE')}
-            />
-          </Columns>
-        ) : (
-          <Columns weights={[1, 2]}>
+          ) : (
             <ActionButton
               label={t('common.actions.save')}
               variant="secondary"
               isDisabled={isSaving}
               onPress={() => submitForm('CLOSE')}
             />
-            <ActionButton
-              label={t('ovitraps.reading.saveAndNext')}
-              isBusy={isSaving}
-              onPress={() => submitForm('NEXT')}
-            />
-          </Columns>
-        )}
+          )}
+          <ActionButton
+            label={reading ? t('common.actions.save') : t('ovitraps.reading.saveAndNext')}
+            isBusy={isSaving}
+            onPress={() => submitForm(reading ? 'CLOSE' : 'NEXT')}
+          />
+        </Columns>
       </View>
     </BottomSheet>
   );
