@@ -11,6 +11,14 @@ const CARD_TITLES = {
   positives: 'dashboard.counts.positivePropertyCount',
 } as const;
 
+/** A survey and a treatment day, with deposit totals of five digits. */
+const MIXED_ACTIVITY_CSV = [
+  'Localidade;Data;Ciclo;Atividade;Agente;Quarteirão;Logradouro;Número;Tipo;Hora;A2;B;D1;Amostra inicial;Amostra final;Amostras positivas',
+  'Centro;01/03/2027;2;LI;Bruno Lima;1;Rua A;1;PE;08:00;800;3000;9000;;;',
+  'Centro;01/03/2027;2;LI;Bruno Lima;1;Rua A;2;PE;08:20;;;9000;1;1;1',
+  'Bela Vista;08/03/2027;2;T;Ana Souza;2;Rua B;1;R;08:00;2;1;;;;',
+].join('\n');
+
 function getHeading({preview}: ScreenshotContext, name: string) {
   return preview.page.getByRole('heading', {name, exact: true});
 }
@@ -19,10 +27,7 @@ async function waitForCards(context: ScreenshotContext) {
   await expect(getHeading(context, context.t('dashboard.deposits.title'))).toBeVisible();
 }
 
-async function openDashboard(
-  context: ScreenshotContext,
-  dataset: 'demo' | 'long-names' | 'team' = 'demo',
-) {
+async function openDashboard(context: ScreenshotContext, dataset: 'demo' | 'long-names' = 'demo') {
   await context.preview.openApp({dataset});
   await context.preview.openHomeLink(context.t('home.links.Dashboard'));
   await waitForCards(context);
@@ -109,7 +114,8 @@ defineScreenshots('dashboard loading and export', async context => {
   await captureState('export-success');
 });
 
-defineScreenshots('dashboard without visits', async ({preview, t, captureState}) => {
+defineScreenshots('dashboard before and after an import', async context => {
+  const {preview, t, captureState} = context;
   await preview.openApp({dataset: 'empty'});
   await preview.enterText(t('terms.municipality'), 'Vila Serena');
   await preview.enterText(t('terms.agentName'), 'Ana Souza');
@@ -117,16 +123,19 @@ defineScreenshots('dashboard without visits', async ({preview, t, captureState})
   await preview.openHomeLink(t('home.links.Dashboard'));
   await expect(preview.getText(t('dashboard.empty.message'))).toBeVisible();
   await captureState('dashboard-empty');
+
+  await preview.pressButton(t('dashboard.empty.importFiles'));
+  await preview.uploadFiles(t('fileImport.chooseFiles'), [
+    {name: 'visits.csv', buffer: Buffer.from(MIXED_ACTIVITY_CSV)},
+  ]);
+  await preview.pressButton(t('fileImport.import'));
+  await waitForCards(context);
+  await captureState('dashboard-mixed');
+  await captureCards(context, 'dashboard-mixed');
 });
 
 defineScreenshots('dashboard with long names', async context => {
   await context.preview.page.setViewportSize({width: 320, height: 640});
   await openDashboard(context, 'long-names');
   await captureCards(context, 'dashboard-long');
-});
-
-defineScreenshots('dashboard with large figures', async context => {
-  await openDashboard(context, 'team');
-  await context.captureState('dashboard-team');
-  await captureCards(context, 'dashboard-team');
 });

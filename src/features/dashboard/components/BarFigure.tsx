@@ -12,7 +12,7 @@ interface BarFigureProps {
   segments: ReadonlyArray<{value: number; tone: Tone}>;
   /** The value that fills the bar. */
   total: number;
-  detail: string;
+  detail?: string;
   icon?: ReactNode;
   pill?: ReactNode;
 }
@@ -39,12 +39,14 @@ export function BarFigure({
       <View aria-hidden>
         <ProgressBar label={title} segments={segments} total={total} />
       </View>
-      <InlineStack>
-        <View style={styles.fill}>
-          <Footnote>{detail}</Footnote>
-        </View>
-        {pill}
-      </InlineStack>
+      {detail !== undefined && (
+        <InlineStack>
+          <View style={styles.fill}>
+            <Footnote>{detail}</Footnote>
+          </View>
+          {pill}
+        </InlineStack>
+      )}
     </View>
   );
 }

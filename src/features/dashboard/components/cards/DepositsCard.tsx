@@ -3,11 +3,16 @@ import {useTranslation} from 'react-i18next';
 import type {DepositCount} from '../../../../domain/records';
 import {formatInteger} from '../../../../i18n/numberFormats';
 import {ColumnChart} from '../../../../shared/components/ui/ColumnChart';
+import {DepositIcon} from '../../../../shared/components/ui/DepositIcon';
 import {SegmentedControl} from '../../../../shared/components/ui/SegmentedControl';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {useLanguage} from '../../../../shared/hooks/useLanguage';
 import {sumBy} from '../../../../shared/utils/collections';
+import {BarFigure} from '../BarFigure';
 import {Footnote} from '../Footnote';
+
+/** Seven longer figures do not fit side by side, so larger counts are drawn as rows. */
+const MAX_COLUMN_VALUE = 9_999;
 
 const MEASURES = ['inspectedCount', 'eliminatedCount'] as const;
 
@@ -20,6 +25,13 @@ export function DepositsCard({deposits}: DepositsCardProps): ReactElement {
   const language = useLanguage();
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('inspectedCount');
   const title = t('dashboard.deposits.title');
+  const columns = deposits.map(deposit => ({
+    key: deposit.category,
+    label: deposit.category,
+    value: deposit[measure],
+    valueText: formatInteger(deposit[measure], language),
+  }));
+  const maxCount = Math.max(...columns.map(column => column.value));
   return (
     <SurfaceCard title={title}>
       <SegmentedControl
@@ -28,14 +40,20 @@ export function DepositsCard({deposits}: DepositsCardProps): ReactElement {
         value={measure}
         onChange={setMeasure}
       />
-      <ColumnChart
-        columns={deposits.map(deposit => ({
-          key: deposit.category,
-          label: deposit.category,
-          value: deposit[measure],
-          valueText: formatInteger(deposit[measure], language),
-        }))}
-      />
+      {maxCount <= MAX_COLUMN_VALUE ? (
+        <ColumnChart columns={columns} />
+      ) : (
+        columns.map(({key: category, value, valueText}) => (
+          <BarFigure
+            key={category}
+            icon={<DepositIcon category={category} />}
+            title={`${category} ${t(`terms.depositCategories.${category}`)}`}
+            valueText={valueText}
+            segments={[{value, tone: 'info'}]}
+            total={maxCount}
+          />
+        ))
+      )}
       <Footnote>
         {t('dashboard.deposits.total', {count: sumBy(deposits, deposit => deposit[measure])})}
       </Footnote>

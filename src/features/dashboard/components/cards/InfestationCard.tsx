@@ -10,7 +10,6 @@ import {Banner} from '../../../../shared/components/ui/Banner';
 import {Divider} from '../../../../shared/components/ui/Divider';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {useAppNavigation} from '../../../../shared/navigation/useAppNavigation';
-import {Footnote} from '../Footnote';
 import {IndexFigure} from '../indices/IndexFigure';
 import {RatedFigure} from '../indices/RatedFigure';
 import {RiskPill} from '../indices/RiskPill';

@@ -4,7 +4,6 @@ import type {Indicators} from '../../../../domain/indicators/computeIndicators';
 import {isPendingGoalMet, PENDING_GOAL_PERCENT} from '../../../../domain/indicators/pendingGoal';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {TonePill} from '../../../../shared/components/ui/TonePill';
-import {Footnote} from '../Footnote';
 import {IndexFigure} from '../indices/IndexFigure';
 import {RatedFigure} from '../indices/RatedFigure';
 import {ThresholdGauge, type GaugeBand} from '../indices/ThresholdGauge';
