@@ -21,15 +21,6 @@ async function deleteByIds(
 
 async function deleteVisits(transaction: Database, ids: readonly string[]): Promise<void> {
   const visitIds = selectValues(ids);
-  const workDayIds = transaction
-    .selectFrom('visits')
-    .select('workDayId')
-    .where('id', 'in', visitIds);
-  await transaction
-    .updateTable('bulletins')
-    .set({currentContentHash: null})
-    .where('workDayId', 'in', workDayIds)
-    .execute();
   for (const tableName of ['depositCounts', 'samples', 'treatments'] as const) {
     await transaction.deleteFrom(tableName).where('visitId', 'in', visitIds).execute();
   }
