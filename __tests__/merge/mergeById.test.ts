@@ -107,6 +107,15 @@ describe('the plan', () => {
     ]);
   });
 
+  it('lists an address that the file holds under the local id and a new one', async () => {
+    const properties = [buildProperty(), buildProperty()];
+    const database = await openTestDatabase({properties: [properties[0]]});
+
+    const plan = await planMerge(database, [buildSource({properties})]);
+
+    expect(plan.notices).toMatchObject([{kind: 'DUPLICATE_ADDRESS', recordId: properties[1].id}]);
+  });
+
   it('does not list a repeated s/n address', async () => {
     const database = await openTestDatabase({properties: [buildProperty({number: 's/n'})]});
     const source = buildSource({properties: [buildProperty({number: 's/n'})]});

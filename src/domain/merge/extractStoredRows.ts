@@ -1,4 +1,4 @@
-import type {MergeableRecord, RecordSet} from '../records';
+import type {RecordSet} from '../records';
 import type {MergeContext} from './MergeContext';
 import {isDerivedId, isUneditedRow} from './naturalKeys';
 import {isLive} from './recordComparison';

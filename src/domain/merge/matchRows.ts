@@ -3,9 +3,14 @@ import type {Timestamp} from '../dates';
 import type {MergeableRecord} from '../records';
 import type {MergeContext} from './MergeContext';
 import {isDerivedId} from './naturalKeys';
-import {hasCommonOrigin, isLive} from './recordComparison';
+import {isLive} from './recordComparison';
 
 type Candidate = MergeableRecord & {createdAt?: Timestamp};
+
+/** Two records that one phone holds side by side are different, whatever their natural keys. */
+function hasCommonOrigin(context: MergeContext, leftId: string, rightId: string): boolean {
+  return context.originIdSets.some(ids => ids.has(leftId) && ids.has(rightId));
+}
 
 /**
  * Orders the records of one key: live before deleted, then in the order of their registration.

@@ -1,5 +1,4 @@
 import type {MergeableRecord} from '../records';
-import type {MergeContext} from './MergeContext';
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
@@ -30,9 +29,4 @@ export function hasSameContent(left: MergeableRecord, right: MergeableRecord): b
     return true;
   }
   return isDeepEqual(left, {...right, updatedAt: left.updatedAt});
-}
-
-/** Two records that one phone holds side by side are different, whatever their natural keys. */
-export function hasCommonOrigin(context: MergeContext, leftId: string, rightId: string): boolean {
-  return context.originIdSets.some(ids => ids.has(leftId) && ids.has(rightId));
 }
