@@ -51,7 +51,7 @@ export function WeekHeading({
           label={t(isBusy ? 'bulletins.weeklySummary.busy' : 'bulletins.weeklySummary.title')}
           accessibilityLabel={isBusy ? undefined : t('bulletins.weeklySummary.label', {weekNumber})}
           icon={isBusy ? 'hourglass-outline' : undefined}
-          isDisabled={activeRequest !== null}
+          isDisabled={activeRequest !== null && !isBusy}
           onPress={onSummaryPress}
         />
       )}

@@ -39,11 +39,16 @@ export function useBulletinList(): BulletinList {
   const query = useDatabasePages(['bulletinDays', filter, ownAgentName], (database, range) =>
     listBulletinDays(database, filter, ownAgentName, range),
   );
-  const {data: agentNames = []} = useDatabaseQuery(['bulletinAgentNames'], listAgentNames);
-  const {data: outdatedCount = 0} = useDatabaseQuery(
-    ['outdatedBulletinCount', filter.agentName],
-    database => countOutdatedBulletins(database, filter.agentName),
+  const agentQuery = useDatabaseQuery(['bulletinAgentNames'], listAgentNames);
+  const outdatedQuery = useDatabaseQuery(['outdatedBulletinCount', filter.agentName], database =>
+    countOutdatedBulletins(database, filter.agentName),
   );
+  const agentNames = agentQuery.data ?? [];
+  const outdatedCount = outdatedQuery.data ?? 0;
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([query.refetch(), agentQuery.refetch(), outdatedQuery.refetch()]);
+  }
 
   function requestWeeklySummary(week: BulletinWeek): void {
     if (week.workloads.length > 1) {
@@ -54,7 +59,7 @@ export function useBulletinList(): BulletinList {
   }
 
   return {
-    query,
+    query: {...query, refetch: refetchAll},
     filter,
     setFilter,
     clearFilter: () => setFilter(NO_FILTER),

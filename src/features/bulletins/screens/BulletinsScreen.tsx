@@ -22,7 +22,10 @@ export function BulletinsScreen(): ReactElement {
       <QueryContent query={list.query}>
         {days =>
           days.length === 0 ? (
-            <NoBulletinsMessage filter={list.filter} onClearFilter={list.clearFilter} />
+            <NoBulletinsMessage
+              isOutdatedOnly={list.filter.isOutdatedOnly}
+              onClearFilter={list.clearFilter}
+            />
           ) : (
             <BulletinDayList days={days} list={list} />
           )

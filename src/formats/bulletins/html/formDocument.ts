@@ -7,7 +7,7 @@ import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {buildFileName} from '../../../shared/utils/fileNames';
 import {renderBand, renderValue, type Band} from './bands';
 import type {BoxSize} from './fitText';
-import {markup, type Markup} from './markup';
+import {markup} from './markup';
 import {SHEET_PADDING, STYLESHEET} from './stylesheet';
 
 export interface PrintContext {

@@ -30,8 +30,8 @@ h2 { margin: 1px 0 -2px; font-size: 9px; line-height: 10px; }
 .portrait .band { margin-top: 6px; }
 .panel { vertical-align: bottom; }
 .panel + .panel { padding-left: ${BAND_GAP}px; }
-.field { padding: 1px 4px 0; border: 1px solid #333; }
-.label { overflow: hidden; line-height: 10px; white-space: nowrap; }
+.field { padding: 0 4px; border: 1px solid #333; }
+.label { padding-top: 1px; overflow: hidden; line-height: 10px; white-space: nowrap; }
 .value { height: 16px; font-weight: bold; }
 .signature { margin-left: 16px; padding-top: 1px; border-top: 1px solid #000; text-align: center; }
 .legend { min-height: 27px; }

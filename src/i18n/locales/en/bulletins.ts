@@ -18,16 +18,16 @@ export const bulletins = {
     title: 'Weekly summary',
     label: 'Weekly summary, week {{weekNumber}}',
     busy: 'Generating…',
-    prompt: 'Week {{weekNumber}} · choose whose work the FAD-07 adds up',
+    prompt: 'FAD-07 of week {{weekNumber}}, for:',
   },
   empty: {
     title: 'No bulletins yet',
     message: 'Each work day becomes a bulletin, filled in and added up from your visits.',
     action: 'Start a work day',
   },
-  noMatch: {
-    title: 'No bulletins match',
-    message: 'There is nothing left to show with these filters.',
+  upToDate: {
+    title: 'All up to date',
+    message: 'No bulletin needs to be generated again.',
     action: 'Show all bulletins',
   },
   errors: {

@@ -20,16 +20,16 @@ export const bulletins: Translations['bulletins'] = {
     title: 'Resumo semanal',
     label: 'Resumo semanal, semana {{weekNumber}}',
     busy: 'Gerando…',
-    prompt: 'Semana {{weekNumber}} · escolha quem entra no FAD-07',
+    prompt: 'FAD-07 da semana {{weekNumber}}, de:',
   },
   empty: {
     title: 'Nenhum boletim ainda',
     message: 'Cada dia de trabalho vira um boletim, já preenchido e somado com as suas visitas.',
     action: 'Iniciar dia de trabalho',
   },
-  noMatch: {
-    title: 'Nenhum boletim encontrado',
-    message: 'Não sobrou nenhum boletim com estes filtros.',
+  upToDate: {
+    title: 'Tudo em dia',
+    message: 'Nenhum boletim precisa ser gerado de novo.',
     action: 'Ver todos os boletins',
   },
   errors: {
