@@ -11,10 +11,7 @@ import {
 } from './visitMeasures';
 
 /** The parsed values that the rules read. A stored Visit satisfies it. */
-export interface VisitFindings extends Pick<
-  Visit,
-  'pendingStatus' | 'depositCounts' | 'treatment'
-> {
+interface VisitFindings extends Pick<Visit, 'pendingStatus' | 'depositCounts' | 'treatment'> {
   samples: ReadonlyArray<TubeRange & Pick<Sample, 'depositCategory'>>;
 }
 
