@@ -25,19 +25,14 @@ export function selectLiveWorkDays(
   return database.selectFrom('workDays').selectAll().where('deletedAt', 'is', null);
 }
 
-export async function findWorkDay(database: Database, workDayId: string): Promise<WorkDay | null> {
-  const row = await selectLiveWorkDays(database).where('id', '=', workDayId).executeTakeFirst();
-  return row ? toWorkDay(row) : null;
-}
-
 export async function getWorkDay(database: Database, workDayId: string): Promise<WorkDay> {
-  const workDay = await findWorkDay(database, workDayId);
-  if (!workDay) {
+  const row = await selectLiveWorkDays(database).where('id', '=', workDayId).executeTakeFirst();
+  if (!row) {
     throw new UserFacingError(`No live work day has workDayId "${workDayId}"`, {
       key: 'workDays.errors.notFound',
     });
   }
-  return workDay;
+  return toWorkDay(row);
 }
 
 /** Returns the work days of `agentName` on `date`, in creation order. */
