@@ -3,10 +3,10 @@ const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {findHermesExecutable} = require('./hermesExecutables');
+const {runMetroBundler} = require('./runMetroBundler');
 
 const PROJECT_DIRECTORY = path.dirname(__dirname);
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', '__tests__', 'e2e', 'bench'];
-const REACT_NATIVE_CLI = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
 
 function assertNoDevelopmentSources(sourceMapPath) {
   const {sources} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
@@ -20,16 +20,7 @@ function assertNoDevelopmentSources(sourceMapPath) {
 
 function buildBundle(platform) {
   const bundlePath = path.join(PROJECT_DIRECTORY, 'build', platform, 'index.bundle');
-  fs.mkdirSync(path.dirname(bundlePath), {recursive: true});
-  const options = [
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ];
-  execFileSync(process.execPath, [REACT_NATIVE_CLI, 'bundle', ...options], {stdio: 'inherit'});
+  runMetroBundler({platform, entryPath: 'index.js', bundlePath});
   assertNoDevelopmentSources(`${bundlePath}.map`);
 
   const compilerPath = findHermesExecutable('hermes-compiler/hermesc', 'hermesc');
