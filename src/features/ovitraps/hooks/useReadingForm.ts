@@ -40,7 +40,8 @@ interface ReadingFormState {
   currentOvitrap: OvitrapSummary;
   /** Confirms the previous "Save and next", since a toast would be under the bottom sheet. */
   savedMessage: string | null;
-  isSaving: boolean;
+  /** The mode of the save that is running. */
+  savingMode: SubmitMode | null;
   submitForm(mode: SubmitMode): Promise<void>;
   requestClose(): Promise<void>;
 }
@@ -52,6 +53,7 @@ export function useReadingForm({ovitrap, reading, onClose}: ReadingFormOptions):
   const {requestConfirmation, showToast} = useFeedback();
   const [currentOvitrap, setCurrentOvitrap] = useState(ovitrap);
   const [savedMessage, setSavedMessage] = useState<string | null>(null);
+  const [submitMode, setSubmitMode] = useState<SubmitMode | null>(null);
   const form = useSchemaForm(
     createReadingSchema(today, reading?.collectedOn),
     toReadingFormValues(
@@ -116,6 +118,11 @@ export function useReadingForm({ovitrap, reading, onClose}: ReadingFormOptions):
     },
   );
 
+  function submitForm(mode: SubmitMode): Promise<void> {
+    setSubmitMode(mode);
+    return form.handleSubmit(values => saveAction.runAction({values, mode}))();
+  }
+
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {
       onClose();
@@ -126,8 +133,8 @@ export function useReadingForm({ovitrap, reading, onClose}: ReadingFormOptions):
     form,
     currentOvitrap,
     savedMessage,
-    isSaving: saveAction.isRunning,
-    submitForm: mode => form.handleSubmit(values => saveAction.runAction({values, mode}))(),
+    savingMode: saveAction.isRunning ? submitMode : null,
+    submitForm,
     requestClose,
   };
 }

@@ -21,8 +21,9 @@ export function ReadingBottomSheet(props: ReadingFormOptions): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const {reading, onClose} = props;
-  const {form, currentOvitrap, savedMessage, isSaving, submitForm, requestClose} =
+  const {form, currentOvitrap, savedMessage, savingMode, submitForm, requestClose} =
     useReadingForm(props);
+  const primaryMode = reading ? 'CLOSE' : 'NEXT';
   return (
     <BottomSheet
       title={t('ovitraps.reading.title', {code: currentOvitrap.code})}
@@ -54,14 +55,14 @@ export function ReadingBottomSheet(props: ReadingFormOptions): ReactElement {
             <ActionButton
               label={t('common.actions.save')}
               variant="secondary"
-              isDisabled={isSaving}
+              isBusy={savingMode === 'CLOSE'}
               onPress={() => submitForm('CLOSE')}
             />
           )}
           <ActionButton
             label={reading ? t('common.actions.save') : t('ovitraps.reading.saveAndNext')}
-            isBusy={isSaving}
-            onPress={() => submitForm(reading ? 'CLOSE' : 'NEXT')}
+            isBusy={savingMode === primaryMode}
+            onPress={() => submitForm(primaryMode)}
           />
         </Columns>
       </View>
