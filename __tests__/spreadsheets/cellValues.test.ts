@@ -170,6 +170,7 @@ describe('text', () => {
     ['Quarteirão', '12/jan'],
     ['Número', '10/12/2027'],
     ['Número', '1,00E+02'],
+    ['Número', '1E+02'],
     ['Logradouro', '#NOME?'],
   ])('lists %s that a spreadsheet program turned into %s', async (header, text) => {
     expect(await readInvalidRows(buildVisitCsv({[header]: text}))).toEqual([

@@ -183,6 +183,7 @@ describe.each(LANGUAGES)('a round trip in %s', language => {
 describe('an export that was saved again', () => {
   it.each([
     {Quarteirão: '7'},
+    {Data: '03/09/27'},
     {Número: '10/dez'},
     {Número: '12-Oct'},
     {Número: '10/12/2027'},

@@ -7,7 +7,7 @@ const MONTH = `(${MONTH_PREFIXES.flat().join('|')})`;
 
 const BOOLEAN = /true|false|verdadeiro|falso/;
 const CURRENCY = /r?\$.*/;
-const SCIENTIFIC_NUMBER = /\d[.,]\d+e[+-]\d+/;
+const SCIENTIFIC_NUMBER = /\d([.,]\d+)?e\+\d+/;
 const DAY_AND_MONTH_NAME = new RegExp(`\\d\\d?[-/]${MONTH}\\.?`);
 const MONTH_NAME_AND_NUMBER = new RegExp(`${MONTH}\\S*[-/ ]\\d+`);
 const DATE_WITH_FULL_YEAR = /\d{4}-\d\d-\d\d|\d\d?\/\d\d?\/20\d\d/;

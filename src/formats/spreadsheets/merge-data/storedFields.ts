@@ -90,6 +90,8 @@ export const PROPERTY_FIELDS = defineFieldList(TABLE_FORMATS.properties, [
 
 export const WORK_DAY_FIELDS = defineFieldList(TABLE_FORMATS.workDays, [
   ...MERGE_FIELD_NAMES,
+  // The date column shows it too, but a spreadsheet program can swap its day and month.
+  'date',
   'cycleYear',
   'neighbourhood',
   'agentCode',

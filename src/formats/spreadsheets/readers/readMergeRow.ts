@@ -1,4 +1,5 @@
-import {type Property, type Visit, type WorkDay} from '../../../domain/records';
+import type {LocalDate} from '../../../domain/dates';
+import type {Property, Visit, WorkDay} from '../../../domain/records';
 import {createRowMessage} from '../cells/cellErrors';
 import {ADDRESS_COLUMNS} from '../columns/propertyColumns';
 import {
@@ -27,14 +28,21 @@ const SAMPLE_SUMMARY_COLUMNS = [
   DETAIL_COLUMNS.positiveSampleCount,
 ];
 
+function swapDayAndMonth(date: LocalDate): LocalDate {
+  const [year, month, day] = date.split('-');
+  return `${year}-${day}-${month}`;
+}
+
 function readWorkDay(row: TableRow): WorkDay {
+  const date = row.read(HEADER_COLUMNS.date);
+  const mergeData = row.read(MERGE_COLUMNS.workDayData);
   return {
+    ...mergeData,
     municipality: row.read(HEADER_COLUMNS.municipality) ?? '',
-    date: row.read(HEADER_COLUMNS.date),
+    date: swapDayAndMonth(date) === mergeData.date ? mergeData.date : date,
     cycle: row.read(HEADER_COLUMNS.cycle).cycle,
     activity: row.read(HEADER_COLUMNS.activity),
     agentName: row.read(HEADER_COLUMNS.agentName),
-    ...row.read(MERGE_COLUMNS.workDayData),
   };
 }
 
