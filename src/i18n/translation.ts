@@ -13,7 +13,7 @@ declare module 'i18next' {
 /** Each language is named in itself, so that a user can find theirs from any other. */
 export const LANGUAGE_NAMES: Record<Language, string> = {en: 'English', 'pt-BR': 'Português'};
 
-/** Maps a locale tag to a supported language: any Portuguese to pt-BR, all others to English. */
+/** Maps a locale tag to a supported language. Every Portuguese is pt-BR, and the rest English. */
 export function resolveLanguage(locale: string): Language {
   return /^pt([-_]|$)/i.test(locale) ? 'pt-BR' : 'en';
 }

@@ -1,22 +1,42 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
-import type {BulletinRoutes} from './routes/bulletinRoutes';
-import type {DashboardRoutes} from './routes/dashboardRoutes';
-import type {ImportRoutes} from './routes/importRoutes';
-import type {OvitrapRoutes} from './routes/ovitrapRoutes';
-import type {PropertyRoutes} from './routes/propertyRoutes';
-import type {SettingsRoutes} from './routes/settingsRoutes';
-import type {VisitRoutes} from './routes/visitRoutes';
-import type {WorkDayRoutes} from './routes/workDayRoutes';
+import type {PropertyFormValues} from '../../domain/properties/propertySchema';
+import type {VisitTarget} from '../../domain/visits/VisitTarget';
+import type {VisitFilter} from '../../domain/indicators/VisitFilter';
 
-export type RouteParams = {Setup: undefined; Home: undefined} & BulletinRoutes &
-  DashboardRoutes &
-  ImportRoutes &
-  OvitrapRoutes &
-  PropertyRoutes &
-  SettingsRoutes &
-  VisitRoutes &
-  WorkDayRoutes;
+export type WorkDayDestination =
+  | {route: 'Properties'}
+  /** The visit with `movedVisitId` moves to the opened work day. */
+  | {route: 'WorkDayDetail'; movedVisitId?: string}
+  | {route: 'VisitForm'; propertyId: string};
+
+export type PinAction = 'SET' | 'CHANGE' | 'REMOVE';
+
+export type RouteParams = {
+  Setup: undefined;
+  Home: undefined;
+  /** Edits the work day with `workDayId`. Otherwise it opens a work day, then continues to `next`. */
+  WorkDayForm: {workDayId: string} | {neighbourhood?: string; next: WorkDayDestination};
+  WorkDayDetail: {workDayId: string};
+  Properties: {filter?: 'TO_RECOVER'} | undefined;
+  PropertyDetail: {propertyId: string};
+  /** Edits the property with `propertyId`, or registers a new one that starts from `prefill`. */
+  PropertyForm: {propertyId?: string; prefill?: Partial<PropertyFormValues>} | undefined;
+  /** `isNewProperty` makes Undo also delete the property, which the same press registered. */
+  VisitForm: VisitTarget & {isNewProperty?: boolean};
+  LabResults: undefined;
+  Bulletins: undefined;
+  Dashboard: undefined;
+  PositiveProperties: {filter: VisitFilter};
+  Ovitraps: undefined;
+  OvitrapDetail: {ovitrapId: string};
+  /** Edits the ovitrap with `ovitrapId`, or registers a new one. */
+  OvitrapForm: {ovitrapId: string} | undefined;
+  Import: undefined;
+  Settings: undefined;
+  Identification: undefined;
+  PinSetup: {action: PinAction};
+};
 
 export type RouteName = keyof RouteParams;
 

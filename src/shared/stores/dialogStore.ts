@@ -20,18 +20,18 @@ export interface DialogState {
 }
 
 export function createDialogStore(): StoreApi<DialogState> {
-  let resolveRequest: ((isConfirmed: boolean) => void) | undefined;
+  let resolveAnswer: ((isConfirmed: boolean) => void) | undefined;
   return createStore<DialogState>(set => ({
     request: null,
     requestConfirmation: request =>
       new Promise(resolve => {
-        resolveRequest?.(false);
-        resolveRequest = resolve;
+        resolveAnswer?.(false);
+        resolveAnswer = resolve;
         set({request});
       }),
     resolveConfirmation: isConfirmed => {
       set({request: null});
-      resolveRequest?.(isConfirmed);
+      resolveAnswer?.(isConfirmed);
     },
   }));
 }

@@ -4,7 +4,7 @@ import {savePin} from '../../../database/repositories/pinRepository';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useFeedback} from '../../../shared/hooks/useFeedback';
 import {useSettings} from '../../../shared/hooks/useSettings';
-import type {PinAction} from '../../../shared/navigation/routes/settingsRoutes';
+import type {PinAction} from '../../../shared/navigation/routes';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 
 type PinStep =

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {WorkDayFormData} from '../../../database/repositories/workDayFormRepository';
-import type {WorkDayDestination} from '../../../shared/navigation/routes/workDayRoutes';
+import type {WorkDayDestination} from '../../../shared/navigation/routes';
 import {useNewWorkDayForm} from '../hooks/useNewWorkDayForm';
 import {WorkDayFormLayout} from './WorkDayFormLayout';
 

@@ -6,7 +6,7 @@ import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useSchemaForm, type FormController} from '../../../shared/hooks/useSchemaForm';
 import {useServices} from '../../../shared/hooks/useServices';
-import type {WorkDayDestination} from '../../../shared/navigation/routes/workDayRoutes';
+import type {WorkDayDestination} from '../../../shared/navigation/routes';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {useWorkDayPrefill} from './useWorkDayPrefill';
 

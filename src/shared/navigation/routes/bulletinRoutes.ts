@@ -1,1 +1,0 @@
-export type BulletinRoutes = {Bulletins: undefined};
