@@ -53,11 +53,10 @@ async function computeCurrentHashes(
 ): Promise<BulletinRow[]> {
   const workDayIds = rows.map(row => row.workDayId);
   const contents = await loadBulletinContents(database, workDayIds);
-  const contentsByWorkDayId = new Map(contents.map(content => [content.workDay.id, content]));
-  return rows.map(row => {
-    const content = getRequired(contentsByWorkDayId, row.workDayId);
-    return {...row, currentContentHash: computeContentHash(content, row.kind)};
-  });
+  const hashes = new Map(
+    contents.map(content => [content.workDay.id, computeContentHash(content)]),
+  );
+  return rows.map(row => ({...row, currentContentHash: getRequired(hashes, row.workDayId)}));
 }
 
 function cacheCurrentHashes(

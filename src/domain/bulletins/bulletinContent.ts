@@ -1,6 +1,5 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
-import type {BulletinKind} from '../codes';
 import type {VisitWithProperty, WorkDay} from '../records';
 import {listDistinctBlocks} from '../work-days/completedBlocks';
 
@@ -60,12 +59,11 @@ function listVisitValues(visit: VisitWithProperty): unknown[] {
   ];
 }
 
-/** Hashes stored values only: no id, timestamp or translated text takes part. */
-export function computeContentHash(content: BulletinContent, kind: BulletinKind): string {
-  const values = [
-    listHeaderValues(content.workDay),
-    content.visits.map(listVisitValues),
-    kind === 'LIRAA' ? content.stateCode : null,
-  ];
+/**
+ * Excludes ids, timestamps, translated text and `stateCode`, so that equal records have the same
+ * hash on every device, whatever its settings.
+ */
+export function computeContentHash({workDay, visits}: BulletinContent): string {
+  const values = [listHeaderValues(workDay), visits.map(listVisitValues)];
   return bytesToHex(sha256(utf8ToBytes(JSON.stringify(values))));
 }

@@ -33,9 +33,4 @@ export const BULLETIN_STATEMENTS = [
     'workDayId in (select workDayId from visits where propertyId = new.id)',
   ),
   createInvalidationTrigger('workDayUpdated', 'update on workDays', 'workDayId = new.id'),
-  createInvalidationTrigger(
-    'stateCodeUpdated',
-    'update on settings when old.stateCode is not new.stateCode',
-    "kind = 'LIRAA'",
-  ),
 ];

@@ -49,7 +49,7 @@ async function prepareBulletin(
   context: PrintContext,
 ): Promise<PreparedPdf> {
   const [content] = await loadBulletinContents(database, [workDayId]);
-  const contentHash = computeContentHash(content, kind);
+  const contentHash = computeContentHash(content);
   return {
     pdfDocument: BULLETIN_BUILDERS[kind](content, context),
     bulletin: {workDayId, kind, generatedAt: context.generatedAt, contentHash},
