@@ -24,6 +24,9 @@ const THEME = {
   colors: {...DefaultTheme.colors, primary: colors.primary, background: colors.background},
 };
 
+// From iOS 26 a swipe anywhere goes back by default, which conflicts with dragging the map.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 // The first screen of each registry is its initial route.
 const FIRST_RUN_SCREENS: ScreenRegistry = {...setupScreens, ...importScreens};
 const MAIN_SCREENS: ScreenRegistry = {
@@ -49,7 +52,7 @@ export function RootNavigator(): ReactElement {
         theme={THEME}
         documentTitle={{enabled: false}}
       >
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component as ComponentType} />
           ))}

@@ -13,6 +13,7 @@ export const common = {
     dismiss: 'Dismiss message',
     edit: 'Edit',
     increase: 'Increase {{label}}',
+    next: 'Next',
     notNow: 'Not now',
     ok: 'OK',
     retry: 'Try again',

@@ -15,6 +15,7 @@ export const common: Translations['common'] = {
     dismiss: 'Dispensar aviso',
     edit: 'Editar',
     increase: 'Aumentar {{label}}',
+    next: 'Próximo',
     notNow: 'Agora não',
     ok: 'OK',
     retry: 'Tentar de novo',

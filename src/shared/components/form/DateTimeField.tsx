@@ -1,7 +1,8 @@
-import {useState, type ReactElement} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {Keyboard, StyleSheet, type AppStateStatus} from 'react-native';
 import {parseLocalDate, toLocalDate, toLocalTime} from '../../../domain/dates';
 import {formatDate} from '../../../i18n/dateFormats';
+import {useAppStateChange} from '../../hooks/useAppStateChange';
 import {useFormField} from '../../hooks/useFormField';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useServices} from '../../hooks/useServices';
@@ -32,6 +33,14 @@ export function DateTimeField({
   const [pickerValue, setPickerValue] = useState<Date | null>(null);
   const isDate = mode === 'date';
   const valueText = value && isDate ? formatDate(value, 'numeric', language) : (value ?? '—');
+
+  // The system draws the picker above the app's views, so the PIN lock could not cover it.
+  const closePickerOnResume = useCallback((status: AppStateStatus) => {
+    if (status === 'active') {
+      setPickerValue(null);
+    }
+  }, []);
+  useAppStateChange(closePickerOnResume);
 
   function openPicker(): void {
     const today = toLocalDate(clock.getTimestamp());

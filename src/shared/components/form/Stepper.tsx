@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {radii, sizes, tones, typography, type Tone} from '../../../theme';
+import {AppTextInput} from '../ui/AppTextInput';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
 import {inputStyles} from './inputStyles';
@@ -56,7 +57,7 @@ export function Stepper({
       >
         <Icon name="remove" color={text} />
       </Touchable>
-      <TextInput
+      <AppTextInput
         aria-label={label}
         aria-disabled={isDisabled}
         editable={!isDisabled}
@@ -65,6 +66,9 @@ export function Stepper({
         onFocus={onFocus}
         inputMode="numeric"
         enterKeyHint="done"
+        // On Android, a drag that starts on a centred single-line input does not scroll the form.
+        multiline={Platform.OS === 'android'}
+        submitBehavior="blurAndSubmit"
         selectTextOnFocus
         maxFontSizeMultiplier={1.15}
         style={[styles.input, {minWidth, color: text}, isDisabled && inputStyles.disabledBox]}
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     width: 0,
     padding: 0,
     textAlign: 'center',
+    verticalAlign: 'middle',
     fontSize: typography.body.fontSize,
     fontWeight: typography.bodyStrong.fontWeight,
   },

@@ -1,9 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {View, type TextInputProps} from 'react-native';
 import {colors} from '../../../theme';
 import {useFormField} from '../../hooks/useFormField';
 import {AppText} from '../ui/AppText';
+import {AppTextInput} from '../ui/AppTextInput';
 import {inputStyles} from './inputStyles';
 import {LabeledField} from './LabeledField';
 import {SuggestionChips} from './SuggestionChips';
@@ -69,7 +70,7 @@ export function TextField({
           isDisabled && inputStyles.disabledBox,
         ]}
       >
-        <TextInput
+        <AppTextInput
           ref={field.inputRef}
           aria-label={accessibilityLabel}
           aria-disabled={isDisabled}
@@ -84,7 +85,6 @@ export function TextField({
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          placeholderTextColor={colors.placeholderText}
           style={inputStyles.text}
           {...inputProps}
         />

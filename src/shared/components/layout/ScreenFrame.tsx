@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../../theme';
+import {useKeyboardInset} from '../../hooks/useKeyboardInset';
 import {OverlayHost} from '../overlay/OverlayHost';
 
 export interface ScreenFrameProps {
@@ -23,26 +24,24 @@ export function ScreenFrame({
   hasHero = false,
 }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
+  const padding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: keyboardInset,
+  };
   const backgroundColor = colors[background];
   const bottomInsetColor = footer ? colors.surface : backgroundColor;
   return (
     <OverlayHost>
       <StatusBar barStyle={hasHero ? 'light-content' : 'dark-content'} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the bottom inset, so that part needs no padding.
-        keyboardVerticalOffset={-insets.bottom}
-        style={[
-          styles.fill,
-          {backgroundColor, paddingLeft: insets.left, paddingRight: insets.right},
-        ]}
-      >
+      <View style={[styles.fill, padding, {backgroundColor}]}>
         {hasHero && <View style={{height: insets.top, backgroundColor: colors.hero}} />}
         {header}
         <View style={styles.fill}>{children}</View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
         <View style={{height: insets.bottom, backgroundColor: bottomInsetColor}} />
-      </KeyboardAvoidingView>
+      </View>
     </OverlayHost>
   );
 }

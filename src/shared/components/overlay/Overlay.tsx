@@ -1,8 +1,9 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {Animated, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
+import {Animated, Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../../theme';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useKeyboardInset} from '../../hooks/useKeyboardInset';
 import {Portal} from './Portal';
 
 const ENTRY_DURATION_MS = 160;
@@ -24,6 +25,8 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
+  const padding = {paddingTop: insets.top + spacing.xxl, paddingBottom: keyboardInset};
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
 
   useBackButton(onDismiss);
@@ -47,21 +50,17 @@ export function Overlay({
           onPress={() => onDismiss()}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.keyboardArea, {paddingTop: insets.top + spacing.xxl}]}
-        >
+        <View style={[styles.keyboardArea, padding]}>
           <Animated.View
             style={[
               styles.content,
-              placement === 'center' && styles.centeredContent,
+              placement === 'center' && [styles.centeredContent, {marginBottom: insets.bottom}],
               {transform: [{translateY}]},
             ]}
           >
             {children}
           </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
       </View>
     </Portal>
   );
@@ -74,6 +73,6 @@ const styles = StyleSheet.create({
   centeredContent: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xxxl,
+    paddingBottom: spacing.xxl,
   },
 });

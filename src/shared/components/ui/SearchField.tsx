@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_TEXT_LENGTH} from '../../../config/limits';
 import {colors, spacing} from '../../../theme';
 import {inputStyles} from '../form/inputStyles';
+import {AppTextInput} from './AppTextInput';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
@@ -25,11 +26,10 @@ export function SearchField({
   return (
     <View style={[inputStyles.box, styles.box]}>
       <Icon name="search" color={colors.secondaryText} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.placeholderText}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_TEXT_LENGTH}
