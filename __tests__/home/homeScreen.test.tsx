@@ -40,6 +40,20 @@ describe('Home', () => {
     expect(screen.getByLabelText('Samples: 2')).toBeOnTheScreen();
   });
 
+  it('labels a count of 1 in the singular', async () => {
+    await renderApp({...records, settings: {language: 'pt-BR'}});
+
+    expect(screen.getByText('Pendente')).toBeOnTheScreen();
+  });
+
+  it('offers another work day while one is open', async () => {
+    await renderApp(records);
+
+    await pressButton('Open another work day');
+
+    expect(screen.getByRole('heading', {name: 'Work day'})).toBeOnTheScreen();
+  });
+
   it("leaves out another agent's visits", async () => {
     await renderApp({...records, settings: {agentName: 'Elza Rocha'}});
 

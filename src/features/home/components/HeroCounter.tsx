@@ -1,23 +1,26 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {colors, radii, spacing} from '../../../theme';
 
 interface HeroCounterProps {
-  label: string;
+  name: 'visits' | 'pending' | 'samples';
   /** Undefined until it is loaded. */
   count: number | undefined;
 }
 
-export function HeroCounter({label, count}: HeroCounterProps): ReactElement {
+export function HeroCounter({name, count}: HeroCounterProps): ReactElement {
+  const {t} = useTranslation();
   const countText = String(count ?? '—');
+  const accessibilityLabel = `${t(`home.counters.${name}_other`)}: ${countText}`;
   return (
-    <View accessible role="group" aria-label={`${label}: ${countText}`} style={styles.counter}>
+    <View accessible role="group" aria-label={accessibilityLabel} style={styles.counter}>
       <AppText variant="counter" color={colors.inverseText}>
         {countText}
       </AppText>
       <AppText variant="caption" color={colors.inverseText} style={styles.label}>
-        {label}
+        {t(`home.counters.${name}`, {count: count ?? 0})}
       </AppText>
     </View>
   );

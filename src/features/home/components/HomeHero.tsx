@@ -60,12 +60,12 @@ export function HomeHero({today, summary}: HomeHeroProps): ReactElement {
         />
       </InlineStack>
       <Columns>
-        <HeroCounter label={t('home.counters.visits')} count={totals?.visitCount} />
+        <HeroCounter name="visits" count={totals?.visitCount} />
         <HeroCounter
-          label={t('home.counters.pending')}
+          name="pending"
           count={totals && totals.closedVisitCount + totals.refusedVisitCount}
         />
-        <HeroCounter label={t('home.counters.samples')} count={totals?.sampleCount} />
+        <HeroCounter name="samples" count={totals?.sampleCount} />
       </Columns>
     </Hero>
   );

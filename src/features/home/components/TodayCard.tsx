@@ -4,7 +4,6 @@ import type {HomeSummary} from '../../../database/repositories/homeRepository';
 import {setCurrentWorkDay} from '../../../database/repositories/workDayRepository';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import type {LocalDate} from '../../../domain/dates';
-import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {RowGroup} from '../../../shared/components/ui/RowGroup';
 import {TonePill} from '../../../shared/components/ui/TonePill';
@@ -17,9 +16,10 @@ import {CurrentWorkDayRow} from './CurrentWorkDayRow';
 interface TodayCardProps {
   today: LocalDate;
   summary: HomeSummary;
+  onStartWorkDay(): void;
 }
 
-export function TodayCard({today, summary}: TodayCardProps): ReactElement {
+export function TodayCard({today, summary, onStartWorkDay}: TodayCardProps): ReactElement {
   const {t} = useTranslation();
   const {showToast} = useFeedback();
   const navigation = useAppNavigation();
@@ -32,15 +32,11 @@ export function TodayCard({today, summary}: TodayCardProps): ReactElement {
     },
   });
 
-  function openWorkDayForm(): void {
-    navigation.navigate('WorkDayForm', {next: {route: 'Properties'}});
-  }
-
   function openCurrentWorkDay(): void {
     if (currentWorkDay) {
       navigation.navigate('WorkDayDetail', {workDayId: currentWorkDay.id});
     } else {
-      openWorkDayForm();
+      onStartWorkDay();
     }
   }
 
@@ -59,13 +55,6 @@ export function TodayCard({today, summary}: TodayCardProps): ReactElement {
           onPress={() => switchAction.runAction(workDay)}
         />
       ))}
-      {currentWorkDay && (
-        <ActionButton
-          label={t('home.openAnotherWorkDay')}
-          variant="text"
-          onPress={openWorkDayForm}
-        />
-      )}
     </RowGroup>
   );
 }

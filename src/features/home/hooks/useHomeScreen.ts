@@ -20,6 +20,7 @@ interface HomeScreenState {
   summaryQuery: QueryState<HomeSummary>;
   reportFigures: HomeReportFigures | undefined;
   startVisit(): Promise<void>;
+  openWorkDayForm(): void;
 }
 
 export function useHomeScreen(): HomeScreenState {
@@ -35,14 +36,24 @@ export function useHomeScreen(): HomeScreenState {
     {isEnabled: summaryQuery.isSuccess && !summaryQuery.isFetching},
   );
 
+  function openWorkDayForm(): void {
+    navigation.navigate('WorkDayForm', {next: {route: 'Properties'}});
+  }
+
   // Reads the work day again, because the summary may be loading or from before midnight.
   const visitAction = useAsyncAction(async () => {
     if (await findCurrentWorkDay(database, toLocalDate(clock.getTimestamp()))) {
       navigation.navigate('Properties');
     } else {
-      navigation.navigate('WorkDayForm', {next: {route: 'Properties'}});
+      openWorkDayForm();
     }
   }, t('common.errors.loadTitle'));
 
-  return {today, summaryQuery, reportFigures: figuresQuery.data, startVisit: visitAction.runAction};
+  return {
+    today,
+    summaryQuery,
+    reportFigures: figuresQuery.data,
+    startVisit: visitAction.runAction,
+    openWorkDayForm,
+  };
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Columns} from '../../../shared/components/layout/Columns';
 import {Screen} from '../../../shared/components/layout/Screen';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {QueryContent} from '../../../shared/components/ui/QueryContent';
@@ -16,12 +17,24 @@ import {useHomeScreen} from '../hooks/useHomeScreen';
 /** The links never wait for a query, so Settings and its backup stay reachable when a read fails. */
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
-  const {today, summaryQuery, reportFigures, startVisit} = useHomeScreen();
+  const {today, summaryQuery, reportFigures, startVisit, openWorkDayForm} = useHomeScreen();
   const {data: summary, error} = summaryQuery;
   return (
     <Screen
       hasHero
-      footer={<ActionButton label={t('home.newVisit')} icon="add" onPress={startVisit} />}
+      footer={
+        <Columns weights={[2, 3]}>
+          {summary?.currentWorkDay && (
+            <ActionButton
+              label={t('home.anotherWorkDay')}
+              accessibilityLabel={t('home.openAnotherWorkDay')}
+              variant="secondary"
+              onPress={openWorkDayForm}
+            />
+          )}
+          <ActionButton label={t('home.newVisit')} icon="add" onPress={startVisit} />
+        </Columns>
+      }
     >
       <ScrollView bounces={false}>
         <HomeHero today={today} summary={summary} />
@@ -29,7 +42,9 @@ export function HomeScreen(): ReactElement {
           <DraftBanner />
           {summary || error ? (
             <QueryContent query={summaryQuery}>
-              {loadedSummary => <TodayCard today={today} summary={loadedSummary} />}
+              {loadedSummary => (
+                <TodayCard today={today} summary={loadedSummary} onStartWorkDay={openWorkDayForm} />
+              )}
             </QueryContent>
           ) : (
             <TodayCardSkeleton />

@@ -29,7 +29,7 @@ export function WorkDayTotalsCard({totals}: WorkDayTotalsCardProps): ReactElemen
             {names.map(name => (
               <Metric
                 key={name}
-                label={t(`workDays.totals.${name}`)}
+                label={t(`workDays.totals.${name}`, {count: totals[name]})}
                 value={formatDecimal(totals[name], language)}
               />
             ))}

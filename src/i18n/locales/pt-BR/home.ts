@@ -2,9 +2,20 @@ import type {Translations} from '../en';
 
 export const home: Translations['home'] = {
   newVisit: 'Nova visita',
-  counters: {visits: 'Visitas hoje', pending: 'Pendentes', samples: 'Amostras'},
+  counters: {
+    visits_zero: 'Visitas hoje',
+    visits_one: 'Visita hoje',
+    visits_other: 'Visitas hoje',
+    pending_zero: 'Pendentes',
+    pending_one: 'Pendente',
+    pending_other: 'Pendentes',
+    samples_zero: 'Amostras',
+    samples_one: 'Amostra',
+    samples_other: 'Amostras',
+  },
   noVisits: 'Ainda não há visitas hoje.',
   startWorkDay: 'Começar o dia de trabalho',
+  anotherWorkDay: 'Outro dia',
   openAnotherWorkDay: 'Abrir outro dia de trabalho',
   switch: 'Retomar',
   switched: 'As novas visitas vão para {{name}}',
