@@ -155,6 +155,27 @@ describe('a visit on the work day screen', () => {
     expect(screen.getByText('Rua Ipê, 10')).toBeOnTheScreen();
   });
 
+  it('keeps its past date and cycle when it moves to a new work day', async () => {
+    const source = buildWorkDay({date: '2027-01-08', cycle: 6, cycleYear: 2026});
+    await renderApp({
+      properties,
+      workDays: [source],
+      visits: [{...closedVisit, workDayId: source.id}],
+    });
+    await pressButton('New visit');
+    await pickDateTime('Date', '2027-01-08');
+    await enterText('Cycle', '6');
+    await pressButton('Open work day');
+    await chooseVisitAction('Move to another work day');
+    await pressButton(/^New work day/);
+    await selectOption('DF');
+
+    await pressButton('Open work day');
+
+    expect(screen.getByText('Friday, 8 January')).toBeOnTheScreen();
+    expect(screen.getByText(/^Cycle 6\/2026/)).toBeOnTheScreen();
+  });
+
   it('moves to another property', async () => {
     await openWorkDayDetail();
     await chooseVisitAction('Move to another property');

@@ -1,4 +1,5 @@
 import type {LocalDate} from '../../domain/dates';
+import type {WorkDay} from '../../domain/records';
 import {
   prefillWorkDay,
   toWorkDayFormValues,
@@ -19,7 +20,15 @@ export interface WorkDayFormData {
   neighbourhoods: string[];
 }
 
-async function loadWorkDayHistory(database: Database, today: LocalDate): Promise<WorkDayHistory> {
+interface WorkDayFormTarget {
+  workDayId?: string;
+  sourceWorkDayId?: string;
+  neighbourhood?: string;
+}
+
+async function findLatestWorkDaysByNeighbourhood(
+  database: Database,
+): Promise<Map<string, WorkDay>> {
   // With max(), SQLite takes `id` from the row that holds the maximum.
   const latestIds = database
     .selectFrom('workDays')
@@ -32,10 +41,7 @@ async function loadWorkDayHistory(database: Database, today: LocalDate): Promise
     .selectAll('workDays')
     .orderBy('sortKey', 'desc')
     .execute();
-  return {
-    previousWorkDay: await findLatestWorkDay(database, today),
-    latestWorkDaysByNeighbourhood: new Map(rows.map(row => [row.neighbourhoodKey, toWorkDay(row)])),
-  };
+  return new Map(rows.map(row => [row.neighbourhoodKey, toWorkDay(row)]));
 }
 
 /** Returns the neighbourhoods that were worked, the latest first, then those that were not. */
@@ -53,16 +59,21 @@ async function listNeighbourhoodSuggestions(
 /** Loads the values of the work day with `workDayId`, or the prefilled values of a new one. */
 export async function loadWorkDayForm(
   database: Database,
-  {workDayId, neighbourhood}: {workDayId?: string; neighbourhood?: string},
+  {workDayId, sourceWorkDayId, neighbourhood}: WorkDayFormTarget,
   today: LocalDate,
 ): Promise<WorkDayFormData> {
   const {defaultCycle} = await getSettings(database);
-  const history = await loadWorkDayHistory(database, today);
+  const sourceWorkDay = sourceWorkDayId ? await getWorkDay(database, sourceWorkDayId) : null;
+  const {date, cycle} = sourceWorkDay ?? {date: today, cycle: defaultCycle};
+  const history = {
+    previousWorkDay: sourceWorkDay ?? (await findLatestWorkDay(database, today)),
+    latestWorkDaysByNeighbourhood: await findLatestWorkDaysByNeighbourhood(database),
+  };
   return {
     history,
     neighbourhoods: await listNeighbourhoodSuggestions(database, history),
     initialValues: workDayId
       ? toWorkDayFormValues(await getWorkDay(database, workDayId))
-      : prefillWorkDay(history, today, defaultCycle, neighbourhood),
+      : prefillWorkDay(history, date, cycle, neighbourhood),
   };
 }

@@ -21,7 +21,7 @@ type LocalityValues = Pick<WorkDayFormValues, (typeof LOCALITY_FIELD_NAMES)[numb
 type SourceValues = Pick<WorkDayFormValues, 'date' | 'cycle' | 'neighbourhood'>;
 
 export interface WorkDayHistory {
-  /** The agent's latest work day up to today. */
+  /** Supplies the activity, neighbourhood and cycle year. Usually the agent's latest work day. */
   previousWorkDay: WorkDay | null;
   /** The latest work day of any agent, by normalised neighbourhood. */
   latestWorkDaysByNeighbourhood: ReadonlyMap<string, WorkDay>;
@@ -63,11 +63,11 @@ export function prefillDependentFields(
 
 export function prefillWorkDay(
   history: WorkDayHistory,
-  today: LocalDate,
-  defaultCycle: number,
+  date: LocalDate,
+  cycle: number,
   neighbourhood = history.previousWorkDay?.neighbourhood ?? '',
 ): WorkDayFormValues {
-  const sourceValues = {date: today, cycle: String(defaultCycle), neighbourhood};
+  const sourceValues = {date, cycle: String(cycle), neighbourhood};
   return {
     ...sourceValues,
     ...prefillDependentFields(history, sourceValues),

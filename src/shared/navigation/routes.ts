@@ -15,8 +15,13 @@ export type PinAction = 'SET' | 'CHANGE' | 'REMOVE';
 export type RouteParams = {
   Setup: undefined;
   Home: undefined;
-  /** Edits the work day with `workDayId`. Otherwise it opens a work day, then continues to `next`. */
-  WorkDayForm: {workDayId: string} | {neighbourhood?: string; next: WorkDayDestination};
+  /**
+   * Edits the work day with `workDayId`. Otherwise it opens a work day, then continues to `next`.
+   * That form starts with the date, activity and cycle of `sourceWorkDayId`, when it is given.
+   */
+  WorkDayForm:
+    | {workDayId: string}
+    | {neighbourhood?: string; sourceWorkDayId?: string; next: WorkDayDestination};
   WorkDayDetail: {workDayId: string};
   Properties: {filter?: 'TO_RECOVER'} | undefined;
   PropertyDetail: {propertyId: string};

@@ -39,6 +39,7 @@ export function VisitActionsBottomSheet({
   function openWorkDayForm(): void {
     navigate('WorkDayForm', {
       neighbourhood: visit.property.neighbourhood,
+      sourceWorkDayId: workDay.id,
       next: {route: 'WorkDayDetail', movedVisitId: visit.id},
     });
   }
