@@ -34,7 +34,13 @@ export interface WorkDayRow extends Stored<Omit<WorkDay, 'completedBlocks'>> {
   agentKey: string;
 }
 
-export type VisitRow = Stored<Omit<Visit, 'depositCounts' | 'samples' | 'treatment'>>;
+export interface VisitRow extends Stored<Omit<Visit, 'depositCounts' | 'samples' | 'treatment'>> {
+  // Derived on write, so that the indicators need not look up the details of every visit.
+  inspectedDepositCount: number;
+  eliminatedDepositCount: number;
+  hasSamples: SqlBoolean;
+  hasTreatment: SqlBoolean;
+}
 
 export interface SampleRow extends Stored<Sample> {
   visitId: string;

@@ -19,7 +19,12 @@ import {
 } from '../repositories/indicatorRepository';
 import type {Database} from '../tables';
 import {listPositiveProperties} from './listPositiveProperties';
-import {joinPositiveSamples, selectFilteredVisits, type VisitQuery} from './selectFilteredVisits';
+import {
+  joinPositiveSamples,
+  joinTreatments,
+  selectFilteredVisits,
+  type VisitQuery,
+} from './selectFilteredVisits';
 
 const RECENT_POSITIVES_RANGE = {offset: 0, limit: 3};
 
@@ -67,8 +72,7 @@ function countPositiveDeposits(visits: VisitQuery): Promise<PositiveDepositCount
 
 /** SQL sums each spelling, and the bulletins' rule then joins the spellings of one product. */
 async function sumProducts(visits: VisitQuery): Promise<ProductTotals> {
-  const treatments = await visits
-    .innerJoin('treatments', 'treatments.visitId', 'visits.id')
+  const treatments = await joinTreatments(visits)
     .select([
       'larvicideProduct',
       'adulticideProduct',

@@ -8,7 +8,12 @@ import {SURVEY_ACTIVITIES} from '../../domain/indicators/riskLevel';
 import type {VisitFilter} from '../../domain/indicators/VisitFilter';
 import {sql} from '../kysely';
 import type {Database, Tables} from '../tables';
-import {selectFilteredVisits, type VisitQuery} from './selectFilteredVisits';
+import {
+  joinSamples,
+  joinTreatments,
+  selectFilteredVisits,
+  type VisitQuery,
+} from './selectFilteredVisits';
 
 type KeyedVisitQuery = VisitQuery<{groupKey: string}>;
 type CountQuery = SelectQueryBuilder<Tables, never, Partial<IndicatorCounts> & {groupKey: string}>;
@@ -27,6 +32,8 @@ function countVisits(visits: KeyedVisitQuery): CountQuery {
     sql<LocalDate>`min(date)`.as('firstVisitDate'),
     sql<LocalDate>`max(date)`.as('lastVisitDate'),
     sql<number>`count(distinct date)`.as('dayCount'),
+    sql<number>`sum(inspectedDepositCount)`.as('inspectedDepositCount'),
+    sql<number>`sum(eliminatedDepositCount)`.as('eliminatedDepositCount'),
   ]);
 }
 
@@ -51,38 +58,25 @@ function countProperties(database: Database, visits: KeyedVisitQuery): CountQuer
     ]);
 }
 
-function countDeposits(visits: KeyedVisitQuery): CountQuery {
-  return visits
-    .innerJoin('depositCounts', 'depositCounts.visitId', 'visits.id')
-    .select([
-      sql<number>`sum(inspectedCount)`.as('inspectedDepositCount'),
-      sql<number>`sum(eliminatedCount)`.as('eliminatedDepositCount'),
-    ]);
-}
-
 function countSamples(visits: KeyedVisitQuery): CountQuery {
   const propertyCount = sql`count(distinct json_array(propertyId, cycleYear, cycle))`;
-  return visits
-    .innerJoin('samples', 'samples.visitId', 'visits.id')
-    .select([
-      sql<number>`sum(tubeEnd - tubeStart + 1)`.as('tubeCount'),
-      sql<number>`sum(isPositive is null)`.as('awaitingSampleCount'),
-      sql<number>`sum(isPositive is 1)`.as('positiveDepositCount'),
-      sql<number>`${propertyCount} filter (where isPositive)`.as('positivePropertyCount'),
-      sql<number>`${propertyCount} filter (where isPositive and ${IS_SURVEY})`.as(
-        'surveyPositivePropertyCount',
-      ),
-    ]);
+  return joinSamples(visits).select([
+    sql<number>`sum(tubeEnd - tubeStart + 1)`.as('tubeCount'),
+    sql<number>`sum(isPositive is null)`.as('awaitingSampleCount'),
+    sql<number>`sum(isPositive is 1)`.as('positiveDepositCount'),
+    sql<number>`${propertyCount} filter (where isPositive)`.as('positivePropertyCount'),
+    sql<number>`${propertyCount} filter (where isPositive and ${IS_SURVEY})`.as(
+      'surveyPositivePropertyCount',
+    ),
+  ]);
 }
 
 function countTreatments(visits: KeyedVisitQuery): CountQuery {
-  return visits
-    .innerJoin('treatments', 'treatments.visitId', 'visits.id')
-    .select([
-      sql<number>`sum(treatedDepositCount)`.as('treatedDepositCount'),
-      sql<number>`round(sum(larvicideGrams), 2)`.as('larvicideGrams'),
-      sql<number>`round(sum(adulticideLoads), 2)`.as('adulticideLoads'),
-    ]);
+  return joinTreatments(visits).select([
+    sql<number>`sum(treatedDepositCount)`.as('treatedDepositCount'),
+    sql<number>`round(sum(larvicideGrams), 2)`.as('larvicideGrams'),
+    sql<number>`round(sum(adulticideLoads), 2)`.as('adulticideLoads'),
+  ]);
 }
 
 /**
@@ -99,7 +93,6 @@ export async function loadGroupedCounts(
   const queries = [
     countVisits(visits),
     countProperties(database, visits),
-    countDeposits(visits),
     countSamples(visits),
     countTreatments(visits),
   ];

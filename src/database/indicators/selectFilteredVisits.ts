@@ -5,6 +5,12 @@ import type {Database, Tables} from '../tables';
 
 export type VisitQuery<Row = object> = SelectQueryBuilder<Tables, 'workDays' | 'visits', Row>;
 
+type JoinedVisitQuery<TableName extends keyof Tables, Row> = SelectQueryBuilder<
+  Tables,
+  'workDays' | 'visits' | TableName,
+  Row
+>;
+
 function selectPropertyIds(
   database: Database,
   neighbourhood: string,
@@ -67,12 +73,21 @@ export function selectDeletedVisits(database: Database, filter: VisitFilter): Vi
     : query;
 }
 
-/** With an inner join, SQLite would start at the samples and read every work day for each one. */
-export function joinPositiveSamples(
-  visits: VisitQuery,
-): SelectQueryBuilder<Tables, 'workDays' | 'visits' | 'samples', object> {
+/** With an inner join, SQLite could start at the samples and read every work day for each one. */
+export function joinSamples<Row>(visits: VisitQuery<Row>): JoinedVisitQuery<'samples', Row> {
   return visits
+    .where('hasSamples', '=', 1)
     .crossJoin('samples')
-    .whereRef('samples.visitId', '=', 'visits.id')
-    .where('isPositive', '=', 1);
+    .whereRef('samples.visitId', '=', 'visits.id');
+}
+
+export function joinPositiveSamples(visits: VisitQuery): JoinedVisitQuery<'samples', object> {
+  return joinSamples(visits).where('isPositive', '=', 1);
+}
+
+export function joinTreatments<Row>(visits: VisitQuery<Row>): JoinedVisitQuery<'treatments', Row> {
+  return visits
+    .where('hasTreatment', '=', 1)
+    .crossJoin('treatments')
+    .whereRef('treatments.visitId', '=', 'visits.id');
 }

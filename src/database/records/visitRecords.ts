@@ -1,4 +1,5 @@
 import type {Sample, Treatment, Visit, VisitWithProperty} from '../../domain/records';
+import {countEliminatedDeposits, countInspectedDeposits} from '../../domain/visits/visitMeasures';
 import {getRequired, groupBy, indexById} from '../../shared/utils/collections';
 import {selectValues} from '../expressions';
 import type {Database, SampleRow, VisitRow} from '../tables';
@@ -8,21 +9,34 @@ import {upsertRows} from './upsertRows';
 
 const DETAIL_TABLES = ['depositCounts', 'samples', 'treatments'] as const;
 
+/** The fields that have the same form in a visit and in its row. */
+type CommonVisitFields = Pick<Visit, Exclude<keyof Visit & keyof VisitRow, 'isLowAccuracy'>>;
+
+function pickCommonFields(source: CommonVisitFields): CommonVisitFields {
+  return {
+    id: source.id,
+    workDayId: source.workDayId,
+    propertyId: source.propertyId,
+    entryTime: source.entryTime,
+    visitType: source.visitType,
+    pendingStatus: source.pendingStatus,
+    latitude: source.latitude,
+    longitude: source.longitude,
+    gpsAccuracyM: source.gpsAccuracyM,
+    createdAt: source.createdAt,
+    updatedAt: source.updatedAt,
+    deletedAt: source.deletedAt,
+  };
+}
+
 function toVisitRow(visit: Visit): VisitRow {
   return {
-    id: visit.id,
-    workDayId: visit.workDayId,
-    propertyId: visit.propertyId,
-    entryTime: visit.entryTime,
-    visitType: visit.visitType,
-    pendingStatus: visit.pendingStatus,
-    latitude: visit.latitude,
-    longitude: visit.longitude,
-    gpsAccuracyM: visit.gpsAccuracyM,
+    ...pickCommonFields(visit),
     isLowAccuracy: toSqlBoolean(visit.isLowAccuracy),
-    createdAt: visit.createdAt,
-    updatedAt: visit.updatedAt,
-    deletedAt: visit.deletedAt,
+    inspectedDepositCount: countInspectedDeposits(visit),
+    eliminatedDepositCount: countEliminatedDeposits(visit),
+    hasSamples: toSqlBoolean(visit.samples.length > 0),
+    hasTreatment: toSqlBoolean(visit.treatment !== null),
   };
 }
 
@@ -111,7 +125,7 @@ export async function attachVisitDetails(
   const samplesByVisitId = groupBy(sampleRows, row => row.visitId);
   const treatmentsByVisitId = new Map(treatmentRows.map(row => [row.visitId, toTreatment(row)]));
   return rows.map(row => ({
-    ...row,
+    ...pickCommonFields(row),
     isLowAccuracy: row.isLowAccuracy === 1,
     depositCounts: (depositsByVisitId.get(row.id) ?? []).map(
       ({category, inspectedCount, eliminatedCount}) => ({

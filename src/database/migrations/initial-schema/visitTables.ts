@@ -13,9 +13,16 @@ export const VISIT_STATEMENTS = [
     createdAt integer not null,
     updatedAt integer not null,
     deletedAt integer,
+    inspectedDepositCount integer not null,
+    eliminatedDepositCount integer not null,
+    hasSamples integer not null,
+    hasTreatment integer not null,
     check ((latitude is null) = (longitude is null))
   ) strict, without rowid`,
-  'create index visitsByWorkDay on visits (workDayId, deletedAt, pendingStatus, propertyId)',
+  `create index visitsByWorkDay on visits (
+    workDayId, deletedAt, pendingStatus, propertyId,
+    inspectedDepositCount, eliminatedDepositCount, hasSamples, hasTreatment
+  )`,
   'create index visitsByProperty on visits (propertyId, deletedAt, pendingStatus, workDayId)',
   `create table depositCounts (
     visitId text not null references visits (id),
