@@ -105,7 +105,7 @@ function buildForms(records: RecordSet, rows: VisitRow[]) {
     {...records.ovitrapReadings[0], ovitrap: records.ovitraps[0], property: records.properties[0]},
   ];
   return {
-    contentHash: computeContentHash(content, 'FAD01'),
+    contentHash: computeContentHash(content),
     fad01: buildFad01Document(content, context),
     liraa: buildLiraaDocument(content, context),
     fad07: buildFad07Document(

@@ -10,13 +10,13 @@ import {
   createWorkbook,
   serializeWorkbook,
 } from '../../../formats/spreadsheets/xlsx-writer/workbooks';
-import {createExportPath} from '../../../services/file-system/exportFiles';
+import {writeExportFiles} from '../../../services/file-system/exportFiles';
 import {splitIntoBatches} from '../../../shared/utils/collections';
 import {buildFileName} from '../../../shared/utils/fileNames';
 import {scaleProgress, type ProgressReporter} from '../../../shared/utils/progress';
 import type {ExportContext} from './ExportContext';
 
-const ROWS_PER_PAGE = 200;
+const ROWS_PER_PAGE = 150;
 
 /** exceljs holds a whole workbook in memory. */
 const MAX_ROWS_PER_WORKBOOK = 20_000;
@@ -50,26 +50,6 @@ async function forEachPage<Item, Row>(
   }
 }
 
-/** Creates one file per name and resolves their paths. A failure or Cancel deletes all of them. */
-async function writeFiles(
-  {fileSystem, reportProgress}: ExportContext,
-  fileNames: readonly string[],
-  writeFile: (path: string, fileIndex: number) => Promise<void>,
-): Promise<string[]> {
-  const paths: string[] = [];
-  try {
-    for (const [fileIndex, fileName] of fileNames.entries()) {
-      paths.push(await createExportPath(fileSystem, fileName));
-      await writeFile(paths[fileIndex], fileIndex);
-      await reportProgress(paths.length / fileNames.length);
-    }
-    return paths;
-  } catch (error) {
-    await Promise.all(paths.map(path => fileSystem.deletePath(path)));
-    throw error;
-  }
-}
-
 /** Resolves the path of the file in a list, which is empty when `table` has no rows. */
 export function writeCsvFile<Item, Row>(
   context: ExportContext,
@@ -77,7 +57,7 @@ export function writeCsvFile<Item, Row>(
 ): Promise<string[]> {
   const {fileSystem, settings, reportProgress} = context;
   const fileName = buildFileName([table.title, ...table.fileNameParts], 'csv');
-  return writeFiles(context, table.items.length > 0 ? [fileName] : [], async path => {
+  return writeExportFiles(fileSystem, table.items.length > 0 ? [fileName] : [], async path => {
     await fileSystem.appendText(path, formatCsvHeader(table.columns, settings.language));
     await forEachPage(table, reportProgress, rows =>
       fileSystem.appendText(path, formatCsvRows(table.columns, rows, settings.language)),
@@ -97,7 +77,7 @@ export function writeXlsxFiles<Item, Row>(
     const suffix = batches.length > 1 ? `${index + 1}-${batches.length}` : '';
     return buildFileName([table.title, ...table.fileNameParts, suffix], 'xlsx');
   });
-  return writeFiles(context, fileNames, async (path, index) => {
+  return writeExportFiles(context.fileSystem, fileNames, async (path, index) => {
     const workbook = createWorkbook();
     const worksheet = addTableWorksheet(workbook, table.title, columns);
     await forEachPage(
@@ -111,5 +91,6 @@ export function writeXlsxFiles<Item, Row>(
     );
     addOtherWorksheets?.(workbook);
     await context.fileSystem.writeBytes(path, await serializeWorkbook(workbook));
+    await context.reportProgress((index + 1) / batches.length);
   });
 }
