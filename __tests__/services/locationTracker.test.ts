@@ -61,3 +61,22 @@ it('discards its fixes when the permission is revoked', () => {
 
   expect(tracker.store.getState()).toEqual({status: 'PERMISSION_DENIED', fixes: []});
 });
+
+it('starts the watch again 10 seconds after location was found to be off', () => {
+  const {provider, tracker} = createTracker('disabled');
+  tracker.retainWatch();
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(provider.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+it('does not retry once no screen needs the watch', () => {
+  const {provider, tracker} = createTracker('disabled');
+  const releaseWatch = tracker.retainWatch();
+
+  releaseWatch();
+  jest.advanceTimersByTime(60_000);
+
+  expect(provider.watchPosition).toHaveBeenCalledTimes(1);
+});

@@ -4,6 +4,9 @@ import type {LocationFailure, LocationProvider} from './LocationProvider';
 
 const LOCATION_TIMEOUT_MS = 30_000;
 
+/** Android sends no event when location is turned on from the quick settings. */
+const RETRY_DELAY_MS = 10_000;
+
 /** Keeps the receiver running across the transition between two screens that both need it. */
 const STOP_DELAY_MS = 2_000;
 
@@ -41,11 +44,19 @@ export function createLocationTracker(locationProvider: LocationProvider): Locat
   function handleFailure(failure: LocationFailure): void {
     clearTimeout(searchTimer);
     store.setState({status: failure, fixes: []});
+    if (failure === 'UNAVAILABLE') {
+      searchTimer = setTimeout(startProviderWatch, RETRY_DELAY_MS);
+    }
+  }
+
+  function startProviderWatch(): void {
+    stopProviderWatch?.();
+    stopProviderWatch = locationProvider.watchPosition(handleFix, handleFailure);
   }
 
   function startWatch(): void {
     searchTimer = setTimeout(() => store.setState({status: 'TIMED_OUT'}), LOCATION_TIMEOUT_MS);
-    stopProviderWatch = locationProvider.watchPosition(handleFix, handleFailure);
+    startProviderWatch();
   }
 
   /** Discards the fixes too: the agent may be anywhere when the next watch starts. */

@@ -21,7 +21,7 @@ export const location: Translations['location'] = {
     message:
       'O Tubito usa o GPS para anotar as coordenadas de imóveis, visitas e ovitrampas. Elas ficam neste aparelho e nos arquivos que você compartilhar.',
   },
-  openSettings: 'Abrir ajustes',
+  openSettings: 'Configurar',
   settingsHints: {
     PERMISSION_DENIED:
       'Para registrar coordenadas, permita a localização para o Tubito nas configurações do aparelho.',
