@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {renderDashboard, selectFilter} from '../../test/dashboardScreen';
-import type {VisitDescription} from '../../test/indicatorRecords';
+import {buildVisitRecords, type VisitDescription} from '../../test/indicatorRecords';
 import {openHomeLink, pickDateTime, pressButton, setAppState} from '../../test/interactions';
+import {renderApp} from '../../test/renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -78,6 +79,28 @@ describe('dashboard filters', () => {
     await pressButton('Clear filters');
 
     expect(screen.getByLabelText('Visits: 3')).toBeOnTheScreen();
+  });
+
+  it('hides the empty result of the previous filter while the new one loads', async () => {
+    const {services} = await renderDashboard(VISITS);
+    await selectFilter('Activity', 'LIRAa');
+    services.faults.add('READ_STALL');
+
+    await selectFilter('Activity', 'T');
+
+    expect(screen.queryByText('No visits match these filters')).not.toBeOnTheScreen();
+  });
+
+  it('lists the options on a retry after their read failed', async () => {
+    const {services} = await renderApp(buildVisitRecords(VISITS));
+    services.faults.add('READ_FAILURE');
+    await openHomeLink('Dashboard');
+    services.faults.clear();
+    await pressButton('Neighbourhood');
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('radio', {name: 'Centro'})).toBeOnTheScreen();
   });
 
   it('opens unfiltered the next time', async () => {

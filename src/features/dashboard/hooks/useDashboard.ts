@@ -13,7 +13,7 @@ import {createFilterStore, type FilterState} from '../utils/filterStore';
 
 interface Dashboard extends FilterState {
   isFiltered: boolean;
-  filterOptions: FilterOptions | undefined;
+  optionsQuery: QueryState<FilterOptions>;
   indicatorsQuery: QueryState<Indicators>;
   /** Whether `indicatorsQuery` still holds the figures of the previous filter. */
   isUpdating: boolean;
@@ -28,23 +28,30 @@ export function useDashboard(): Dashboard {
   const indicatorsQuery = useDatabaseQuery(['dashboard', 'indicators', filter], database =>
     loadIndicators(database, filter),
   );
-  // The database runs one statement at a time, so the other reads wait for the headline figures.
-  const afterHeadline = {isEnabled: indicatorsQuery.isSuccess && !indicatorsQuery.isFetching};
-  const optionsQuery = useDatabaseQuery(['dashboard', 'options'], loadFilterOptions, afterHeadline);
+  // The database runs one statement at a time, so the other reads wait for `indicatorsQuery`.
+  const optionsQuery = useDatabaseQuery(['dashboard', 'options'], loadFilterOptions, {
+    isEnabled: !indicatorsQuery.isFetching,
+  });
   const breakdownsQuery = useDatabaseQuery(
     ['dashboard', 'breakdowns', filter],
     database => loadBreakdowns(database, filter),
-    afterHeadline,
+    {isEnabled: indicatorsQuery.isSuccess && !indicatorsQuery.isFetching},
   );
+  const {data: indicators, isPlaceholderData: isUpdating} = indicatorsQuery;
 
   return {
     ...filterState,
     isFiltered: Object.values(filter).some(Boolean),
-    filterOptions: optionsQuery.data,
-    indicatorsQuery,
-    isUpdating: indicatorsQuery.isPlaceholderData,
+    optionsQuery,
+    indicatorsQuery: {
+      // The previous filter's empty result would report that the new `filter` matches no visit.
+      data: isUpdating && indicators?.visitCount === 0 ? undefined : indicators,
+      error: indicatorsQuery.error,
+      refetch: indicatorsQuery.refetch,
+    },
+    isUpdating,
     breakdownsQuery: {
-      // The cards of the previous filter must not stand under the new headline figures.
+      // The previous filter's breakdowns must not render with the new filter's `indicators`.
       data: breakdownsQuery.isPlaceholderData ? undefined : breakdownsQuery.data,
       error: breakdownsQuery.error,
       refetch: breakdownsQuery.refetch,

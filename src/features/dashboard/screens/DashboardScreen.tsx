@@ -49,7 +49,7 @@ export function DashboardScreen({navigation}: RouteProps<'Dashboard'>): ReactEle
       <FilterChipBar
         filter={filter}
         labels={filterLabels}
-        options={dashboard.filterOptions}
+        optionsQuery={dashboard.optionsQuery}
         onChange={updateFilter}
       />
     </ScreenHeader>
@@ -63,7 +63,7 @@ export function DashboardScreen({navigation}: RouteProps<'Dashboard'>): ReactEle
             indicators.visitCount === 0 ? (
               <NoVisitsMessage isFiltered={isFiltered} onClearFilter={clearFilter} />
             ) : (
-              // A row far down the screen sets these two filters, and the key returns to the top.
+              // The lower cards set these two filters, so `key` resets the scroll offset.
               <ScrollContent key={`${filter.neighbourhood}/${filter.agentName}`}>
                 <InfestationCard indicators={indicators} />
                 <VisitCountsCard indicators={indicators} />

@@ -3,15 +3,17 @@ import {useTranslation} from 'react-i18next';
 import type {FilterOptions} from '../../../../database/indicators/loadFilterOptions';
 import {ACTIVITIES, ACTIVITY_ABBREVIATIONS} from '../../../../domain/codes';
 import type {Cycle, VisitFilter} from '../../../../domain/indicators/VisitFilter';
+import {BottomSheet} from '../../../../shared/components/overlay/BottomSheet';
 import {ChoiceBottomSheet} from '../../../../shared/components/overlay/ChoiceBottomSheet';
 import type {Option} from '../../../../shared/components/ui/Option';
+import {QueryContent, type QueryState} from '../../../../shared/components/ui/QueryContent';
 import type {FilterName} from '../../hooks/useFilterLabels';
 import {PeriodBottomSheet} from './PeriodBottomSheet';
 
 interface FilterBottomSheetProps {
   name: FilterName;
   filter: VisitFilter;
-  options: FilterOptions;
+  optionsQuery: QueryState<FilterOptions>;
   onChange(changes: VisitFilter): void;
   onClose(): void;
 }
@@ -23,13 +25,22 @@ function createTextOption(text: string): Option<string> {
 export function FilterBottomSheet({
   name,
   filter,
-  options,
+  optionsQuery,
   onChange,
   onClose,
 }: FilterBottomSheetProps): ReactElement {
   const {t} = useTranslation();
   if (name === 'period') {
     return <PeriodBottomSheet period={filter} onChange={onChange} onClose={onClose} />;
+  }
+  const title = t(`dashboard.filters.names.${name}`);
+  const options = optionsQuery.data;
+  if (!options || optionsQuery.error) {
+    return (
+      <BottomSheet title={title} onClose={onClose}>
+        <QueryContent query={optionsQuery}>{() => null}</QueryContent>
+      </BottomSheet>
+    );
   }
   const allOption = {value: undefined, label: t(`dashboard.filters.all.${name}`)};
 
@@ -40,7 +51,7 @@ export function FilterBottomSheet({
   ): ReactElement {
     return (
       <ChoiceBottomSheet
-        label={t(`dashboard.filters.names.${name}`)}
+        label={title}
         options={[allOption, ...choices]}
         value={value}
         onChange={onSelect}

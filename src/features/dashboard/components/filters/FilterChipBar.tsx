@@ -5,6 +5,7 @@ import type {FilterOptions} from '../../../../database/indicators/loadFilterOpti
 import type {VisitFilter} from '../../../../domain/indicators/VisitFilter';
 import {Chip} from '../../../../shared/components/ui/Chip';
 import {ChipBar} from '../../../../shared/components/ui/ChipBar';
+import type {QueryState} from '../../../../shared/components/ui/QueryContent';
 import {FILTER_NAMES, type FilterName} from '../../hooks/useFilterLabels';
 import {FilterBottomSheet} from './FilterBottomSheet';
 
@@ -13,15 +14,14 @@ const MAX_CHIP_WIDTH = 260;
 interface FilterChipBarProps {
   filter: VisitFilter;
   labels: Record<FilterName, string | undefined>;
-  /** The chips are disabled until the options have loaded. */
-  options: FilterOptions | undefined;
+  optionsQuery: QueryState<FilterOptions>;
   onChange(changes: VisitFilter): void;
 }
 
 export function FilterChipBar({
   filter,
   labels,
-  options,
+  optionsQuery,
   onChange,
 }: FilterChipBarProps): ReactElement {
   const {t} = useTranslation();
@@ -39,18 +39,17 @@ export function FilterChipBar({
                 accessibilityLabel={valueLabel ? `${title}: ${valueLabel}` : title}
                 trailingIcon="chevron-down"
                 isSelected={valueLabel !== undefined}
-                isDisabled={!options}
                 onPress={() => setOpenFilterName(name)}
               />
             </View>
           );
         })}
       </ChipBar>
-      {openFilterName && options && (
+      {openFilterName && (
         <FilterBottomSheet
           name={openFilterName}
           filter={filter}
-          options={options}
+          optionsQuery={optionsQuery}
           onChange={onChange}
           onClose={() => setOpenFilterName(null)}
         />
