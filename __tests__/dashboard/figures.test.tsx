@@ -1,9 +1,23 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {renderDashboard} from '../../test/dashboardScreen';
 import {buildDepositCount, buildSample, buildTreatment} from '../../test/factories';
-import {buildVisitRecords, describeSurvey} from '../../test/indicatorRecords';
-import {openHomeLink, pressAndroidBack, pressButton, selectOption} from '../../test/interactions';
+import {
+  buildVisitRecords,
+  describePositiveVisit,
+  describeSurvey,
+} from '../../test/indicatorRecords';
+import {
+  openHomeLink,
+  pressAndroidBack,
+  pressButton,
+  selectOption,
+  triggerEvent,
+} from '../../test/interactions';
 import {renderApp} from '../../test/renderApp';
+
+const SEVEN_NEIGHBOURHOODS = [...'ABCDEFG'].map(letter => ({
+  property: {neighbourhood: `Setor ${letter}`},
+}));
 
 describe('headline figures', () => {
   it.each([
@@ -122,6 +136,42 @@ describe('cards', () => {
 
     expect(screen.getByText('1.25 g · 2 deposits')).toBeOnTheScreen();
     expect(screen.getByText('0.5 loads')).toBeOnTheScreen();
+  });
+
+  it('ranks only the first six neighbourhoods at first', async () => {
+    await renderDashboard(SEVEN_NEIGHBOURHOODS);
+
+    expect(screen.getAllByRole('button', {name: /^Setor/})).toHaveLength(6);
+  });
+
+  it('ranks the other neighbourhoods after "Show more"', async () => {
+    await renderDashboard(SEVEN_NEIGHBOURHOODS);
+
+    await pressButton('Show more');
+
+    expect(screen.getAllByRole('button', {name: /^Setor/})).toHaveLength(7);
+    expect(screen.queryByText('Show more')).not.toBeOnTheScreen();
+  });
+
+  it('loads the older positive properties at the end of the first page', async () => {
+    await renderDashboard([
+      ...describeSurvey(40, 40),
+      describePositiveVisit({property: {street: 'Rua Antiga'}, workDay: {date: '2027-03-01'}}),
+    ]);
+    await pressButton('See all 41');
+    const [firstRow] = screen.getAllByRole('button', {name: /^Rua das Acácias/});
+
+    await triggerEvent(() =>
+      fireEvent.scroll(firstRow, {
+        nativeEvent: {
+          contentOffset: {x: 0, y: 3_500},
+          contentSize: {width: 400, height: 4_000},
+          layoutMeasurement: {width: 400, height: 900},
+        },
+      }),
+    );
+
+    expect(await screen.findByText('Rua Antiga, 41')).toBeOnTheScreen();
   });
 
   it('opens a property from the full list of positive properties', async () => {
