@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {VisitFilter} from '../../../domain/indicators/VisitFilter';
-import {Columns} from '../../../shared/components/layout/Columns';
+import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {useSpreadsheetExport} from '../hooks/useSpreadsheetExport';
 import {exportCsv, exportXlsx} from '../utils/exportVisits';
@@ -16,13 +17,23 @@ export function VisitExportButtons({filter}: VisitExportButtonsProps): ReactElem
     format === 'csv' ? exportCsv(context, filter) : exportXlsx(context, filter),
   );
   return (
-    <Columns>
-      <ActionButton
-        variant="secondary"
-        label={t('fileExport.exportCsv')}
-        onPress={() => runAction('csv')}
-      />
-      <ActionButton label={t('fileExport.exportXlsx')} onPress={() => runAction('xlsx')} />
-    </Columns>
+    <InlineStack style={styles.buttons}>
+      <View style={styles.button}>
+        <ActionButton
+          variant="secondary"
+          label={t('fileExport.exportCsv')}
+          onPress={() => runAction('csv')}
+        />
+      </View>
+      <View style={styles.button}>
+        <ActionButton label={t('fileExport.exportXlsx')} onPress={() => runAction('xlsx')} />
+      </View>
+    </InlineStack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each button is at least as wide as its label, so a large font wraps the row and not the label.
+  buttons: {flexWrap: 'wrap'},
+  button: {flexGrow: 1},
+});
