@@ -37,7 +37,7 @@ export function BulletinDayList({days, list}: BulletinDayListProps): ReactElemen
 
   return (
     <VirtualList
-      // A new filter starts at the top of the list.
+      // A new `filter` resets the scroll offset.
       key={JSON.stringify(filter)}
       data={days}
       keyExtractor={day => day.workDay.id}

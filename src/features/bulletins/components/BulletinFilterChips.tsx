@@ -12,7 +12,7 @@ interface BulletinFilterChipsProps {
 export function BulletinFilterChips({list}: BulletinFilterChipsProps): ReactElement {
   const {filter, setFilter, agentNames, outdatedCount} = list;
   const {t} = useTranslation();
-  const [isAgentSheetOpen, setIsAgentSheetOpen] = useState(false);
+  const [isAgentChoiceOpen, setIsAgentChoiceOpen] = useState(false);
   const allAgentsLabel = t('bulletins.allAgents');
   return (
     <>
@@ -31,17 +31,17 @@ export function BulletinFilterChips({list}: BulletinFilterChipsProps): ReactElem
             accessibilityLabel={`${t('terms.agent')}: ${filter.agentName ?? allAgentsLabel}`}
             trailingIcon="chevron-down"
             isSelected={filter.agentName !== null}
-            onPress={() => setIsAgentSheetOpen(true)}
+            onPress={() => setIsAgentChoiceOpen(true)}
           />
         )}
       </ChipBar>
-      {isAgentSheetOpen && (
+      {isAgentChoiceOpen && (
         <ChoiceBottomSheet
           label={t('terms.agent')}
           options={[null, ...agentNames].map(value => ({value, label: value ?? allAgentsLabel}))}
           value={filter.agentName}
           onChange={agentName => setFilter({...filter, agentName})}
-          onClose={() => setIsAgentSheetOpen(false)}
+          onClose={() => setIsAgentChoiceOpen(false)}
         />
       )}
     </>

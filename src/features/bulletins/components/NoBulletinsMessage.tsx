@@ -5,17 +5,18 @@ import {CenteredMessage} from '../../../shared/components/ui/CenteredMessage';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 
 interface NoBulletinsMessageProps {
-  isOutdatedOnly: boolean;
+  /** Whether the list is empty only because of its filter. */
+  hasWorkDays: boolean;
   onClearFilter(): void;
 }
 
 export function NoBulletinsMessage({
-  isOutdatedOnly,
+  hasWorkDays,
   onClearFilter,
 }: NoBulletinsMessageProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const state = isOutdatedOnly ? 'upToDate' : 'empty';
+  const state = hasWorkDays ? 'upToDate' : 'empty';
 
   function startWorkDay(): void {
     navigation.navigate('WorkDayForm', {next: {route: 'WorkDayDetail'}});
@@ -23,14 +24,14 @@ export function NoBulletinsMessage({
 
   return (
     <CenteredMessage
-      icon={isOutdatedOnly ? 'checkmark-done-outline' : 'document-text-outline'}
-      tone={isOutdatedOnly ? 'success' : 'info'}
+      icon={hasWorkDays ? 'checkmark-done-outline' : 'document-text-outline'}
+      tone={hasWorkDays ? 'success' : 'info'}
       title={t(`bulletins.${state}.title`)}
       message={t(`bulletins.${state}.message`)}
     >
       <ActionButton
         label={t(`bulletins.${state}.action`)}
-        onPress={isOutdatedOnly ? onClearFilter : startWorkDay}
+        onPress={hasWorkDays ? onClearFilter : startWorkDay}
       />
     </CenteredMessage>
   );

@@ -23,7 +23,7 @@ export function BulletinsScreen(): ReactElement {
         {days =>
           days.length === 0 ? (
             <NoBulletinsMessage
-              isOutdatedOnly={list.filter.isOutdatedOnly}
+              hasWorkDays={list.agentNames.length > 0}
               onClearFilter={list.clearFilter}
             />
           ) : (
