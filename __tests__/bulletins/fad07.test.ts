@@ -134,6 +134,28 @@ it('leaves the laboratory summary blank until there is a result', async () => {
   });
 });
 
+it.each([
+  {isPositive: null, expectedCells: '|'},
+  {isPositive: false, expectedCells: '0|0'},
+])(
+  'prints a category with no sample as $expectedCells when another sample’s result is $isPositive',
+  async ({isPositive, expectedCells}) => {
+    const samples = [buildSample({isPositive: true}), buildSample({tubeStart: 2, isPositive})];
+
+    const [{tables}] = await printSheets([buildBulletinContent([{samples}])]);
+
+    expect(tables['Deposits with specimens']['[46] A1']).toBe(expectedCells);
+  },
+);
+
+it('marks the laboratory summary provisional while a sample has no result', async () => {
+  const samples = [buildSample({isPositive: true}), buildSample({tubeStart: 2})];
+
+  const html = await printHtml([buildBulletinContent([{samples}])]);
+
+  expect(html).toContain('LABORATORY SUMMARY · Provisional: 1 sample has no result');
+});
+
 it('lists each block under the species that were found in it', async () => {
   const visits = [
     {block: '1', isPositive: true, hasAlbopictus: false},

@@ -22,7 +22,7 @@ function getSummaryKey({neighbourhood, activity, cycleYear, cycle}: WorkDay): st
 }
 
 /** `contents` is in date order. */
-function summariseWorkDays(contents: readonly BulletinContent[]): WeeklySummary {
+function summarizeWorkDays(contents: readonly BulletinContent[]): WeeklySummary {
   const workDays = contents.map(content => content.workDay);
   const visits = contents.flatMap(content => content.visits);
   const workDaysByAgent = groupBy(workDays, workDay => normalizeText(workDay.agentName));
@@ -47,5 +47,5 @@ export function listWeeklySummaries(contents: readonly BulletinContent[]): Weekl
     .sort((left, right) => compareText(left.workDay.date, right.workDay.date));
   return [...groupBy(workedContents, content => getSummaryKey(content.workDay))]
     .sort(([leftKey], [rightKey]) => compareText(leftKey, rightKey))
-    .map(([_key, group]) => summariseWorkDays(group));
+    .map(([_key, group]) => summarizeWorkDays(group));
 }

@@ -17,8 +17,10 @@ export interface SpeciesTotals {
   blocks: string[];
 }
 
-/** Each value is null until a sample has a result, because no result is not a negative result. */
+/** The nullable fields are null until a sample has a result, so that they print blank and not 0. */
 export interface LabTotals {
+  /** The samples that have no result. */
+  awaitingSampleCount: number;
   examinedTubeCount: number | null;
   aegypti: SpeciesTotals | null;
   albopictus: SpeciesTotals | null;
@@ -56,6 +58,7 @@ function computeSpeciesTotals(
 export function computeLabTotals(visits: readonly VisitWithProperty[]): LabTotals {
   const samples = visits.flatMap(visit => visit.samples);
   return {
+    awaitingSampleCount: samples.filter(sample => sample.isPositive === null).length,
     examinedTubeCount: countTubes(samples.filter(sample => sample.isPositive !== null)) || null,
     aegypti: computeSpeciesTotals(visits, sample => sample.isPositive),
     albopictus: computeSpeciesTotals(visits, sample => sample.hasAlbopictus),

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import {DEPOSIT_CATEGORIES, PROPERTY_TYPES} from '../../../domain/codes';
 import type {LabTotals, SpeciesTotals} from '../../../domain/totals/computeLabTotals';
-import {getNaturalSortKey} from '../../../shared/utils/text';
+import {getNaturalSortKey, joinDetails} from '../../../shared/utils/text';
 import {createHeadingBand, type Band} from '../html/bands';
 import {
   createColumn,
@@ -37,6 +37,13 @@ function createBlockBand({aegypti, albopictus}: LabTotals, t: TFunction): Band {
 
 /** Boxes 46 to 66. The app records no other species and no specimen counts, so those print blank. */
 export function listLaboratoryBands(labTotals: LabTotals, t: TFunction): Band[] {
+  const isProvisional = labTotals.awaitingSampleCount > 0;
+  const sectionHeading = joinDetails([
+    t('forms.fad07.laboratory'),
+    isProvisional && t('dashboard.provisional', {count: labTotals.awaitingSampleCount}),
+  ]);
+  // A category with no examined sample is known to be 0 only once every sample has a result.
+  const defaultCount = isProvisional ? null : 0;
   const rows = [labTotals.aegypti, labTotals.albopictus];
   const aedesNames = [t('forms.aegypti'), t('forms.albopictus')];
   const allNames = [...aedesNames, t('forms.fad07.otherSpecies')];
@@ -58,7 +65,10 @@ export function listLaboratoryBands(labTotals: LabTotals, t: TFunction): Band[] 
 
   const depositColumns = numberColumns(46, [
     ...DEPOSIT_CATEGORIES.map(category =>
-      createCountColumn(category, totals => totals.depositCountByCategory[category] ?? null),
+      createCountColumn(
+        category,
+        totals => totals.depositCountByCategory[category] ?? defaultCount,
+      ),
     ),
     createCountColumn(t('forms.total'), totals => totals.depositCount),
   ]);
@@ -73,7 +83,7 @@ export function listLaboratoryBands(labTotals: LabTotals, t: TFunction): Band[] 
     SPECIMEN_STAGES.map(stage => createColumn(t(`forms.fad07.stages.${stage}`), 1, [])),
   );
   return [
-    createHeadingBand(t('forms.fad07.laboratory')),
+    createHeadingBand(sectionHeading),
     createSpeciesBand(t('forms.fad07.positiveDeposits'), aedesNames, depositColumns),
     createSpeciesBand(t('forms.fad07.positiveProperties'), allNames, propertyColumns),
     createSpeciesBand(t('forms.fad07.specimenCount'), allNames, specimenColumns),

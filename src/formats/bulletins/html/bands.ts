@@ -1,7 +1,7 @@
 import type {Language} from '../../../domain/codes';
 import {sumBy} from '../../../shared/utils/collections';
 import {fitText} from './fitText';
-import {markup, type Markup} from './markup';
+import {buildMarkup, type Markup} from './markup';
 import {BAND_GAP} from './stylesheet';
 
 /** A part of a sheet. `weight` is its width relative to the other panels of its band. */
@@ -22,7 +22,7 @@ const FIELD_FONT_SIZE = 11;
 export function renderColumnWidths(columns: ReadonlyArray<{weight: number}>): Markup[] {
   const totalWeight = sumBy(columns, column => column.weight);
   return columns.map(
-    ({weight}) => markup`<col style="width:${((weight / totalWeight) * 100).toFixed(3)}%">`,
+    ({weight}) => buildMarkup`<col style="width:${((weight / totalWeight) * 100).toFixed(3)}%">`,
   );
 }
 
@@ -30,14 +30,14 @@ export function renderBand(band: Band, width: number, language: Language): Marku
   const widthPerWeight = width / sumBy(band, panel => panel.weight);
   const cells = band.map((panel, index) => {
     const panelWidth = panel.weight * widthPerWeight - (index > 0 ? BAND_GAP : 0);
-    return markup`<td class="panel">${panel.renderContent(panelWidth, language)}</td>`;
+    return buildMarkup`<td class="panel">${panel.renderContent(panelWidth, language)}</td>`;
   });
-  return markup`<table class="band">${renderColumnWidths(band)}<tr>${cells}</tr></table>`;
+  return buildMarkup`<table class="band">${renderColumnWidths(band)}<tr>${cells}</tr></table>`;
 }
 
 export function renderValue(value: string, width: number): Markup {
   const text = fitText(value, {width, height: FIELD_VALUE_HEIGHT}, FIELD_FONT_SIZE);
-  return markup`<div class="value">${text}</div>`;
+  return buildMarkup`<div class="value">${text}</div>`;
 }
 
 /** A labelled box. With a null `value` it prints blank, to be filled in by pen. */
@@ -46,11 +46,11 @@ export function createField(label: string, value: string | number | null, weight
     weight,
     renderContent(width) {
       const content = renderValue(String(value ?? ''), width - FIELD_INSET);
-      return markup`<div class="field"><div class="label">${label}</div>${content}</div>`;
+      return buildMarkup`<div class="field"><div class="label">${label}</div>${content}</div>`;
     },
   };
 }
 
 export function createHeadingBand(heading: string): Band {
-  return [{weight: 1, renderContent: () => markup`<h2>${heading}</h2>`}];
+  return [{weight: 1, renderContent: () => buildMarkup`<h2>${heading}</h2>`}];
 }

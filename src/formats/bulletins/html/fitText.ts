@@ -1,4 +1,4 @@
-import {markup, type Markup} from './markup';
+import {buildMarkup, type Markup} from './markup';
 import {CELL_FONT_SIZE, MIN_FONT_SIZE} from './stylesheet';
 
 export interface BoxSize {
@@ -31,7 +31,7 @@ export function wrapText(text: string, height: number, fontSize: number): Markup
   const lineHeight = fontSize === MIN_FONT_SIZE ? fontSize : fontSize + LEADING;
   const lineCount = Math.floor(height / lineHeight);
   const style = `font-size:${fontSize}px;line-height:${lineHeight}px;-webkit-line-clamp:${lineCount}`;
-  return markup`<div class="text" style="${style}">${text}</div>`;
+  return buildMarkup`<div class="text" style="${style}">${text}</div>`;
 }
 
 /** Shrinks `text` to fit on one line, and wraps it once it is at the smallest size. */
@@ -45,10 +45,10 @@ export function fitText(text: string, box: BoxSize, maxFontSize = CELL_FONT_SIZE
 export function fitFigure(figure: string, width: number): Markup {
   const fittingFontSize = width / estimateTextWidth(figure);
   if (fittingFontSize >= CELL_FONT_SIZE) {
-    return markup`${figure}`;
+    return buildMarkup`${figure}`;
   }
   const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(fittingFontSize));
   const scale = Math.min(1, fittingFontSize / fontSize).toFixed(2);
   const style = `font-size:${fontSize}px;transform:scaleX(${scale})`;
-  return markup`<div class="figure" style="${style}">${figure}</div>`;
+  return buildMarkup`<div class="figure" style="${style}">${figure}</div>`;
 }

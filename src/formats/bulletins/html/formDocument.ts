@@ -7,7 +7,7 @@ import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {buildFileName} from '../../../shared/utils/fileNames';
 import {renderBand, renderValue, type Band} from './bands';
 import type {BoxSize} from './fitText';
-import {markup} from './markup';
+import {buildMarkup} from './markup';
 import {SHEET_PADDING, STYLESHEET} from './stylesheet';
 
 export interface PrintContext {
@@ -44,47 +44,50 @@ const TITLE_WEIGHT = 2.8;
 const LEGEND_WEIGHT = 2.5;
 
 /** The renderer's web view runs scripts and has network access, so the page forbids both. */
-const CONTENT_POLICY = markup`default-src 'none'; style-src 'unsafe-inline'`;
+const CONTENT_POLICY = buildMarkup`default-src 'none'; style-src 'unsafe-inline'`;
 
 function createFooterBand(form: Form, {t, language, generatedAt}: PrintContext): Band {
   const time = formatDate(generatedAt, 'numericWithTime', language);
-  const legend = markup`<div class="legend">${form.legendLines.map(line => markup`${line}<br>`)}
+  const legend = buildMarkup`<div class="legend">${form.legendLines.map(line => buildMarkup`${line}<br>`)}
 <b>${form.name}</b> · ${t('forms.generatedAt', {time})}</div>`;
   return [
     {weight: LEGEND_WEIGHT, renderContent: () => legend},
     ...form.signatureLabels.map(label => ({
       weight: 1,
-      renderContent: () => markup`<div class="signature">${label}</div>`,
+      renderContent: () => buildMarkup`<div class="signature">${label}</div>`,
     })),
   ];
 }
 
-function createMastheadBand(form: Form, sheetIndex: number, t: TFunction): Band {
+function createTitleBand(form: Form, sheetIndex: number, t: TFunction): Band {
   const {municipality} = form.sheets[sheetIndex];
   const sheetLabel = t('forms.sheetLabel', {
     sheetNumber: sheetIndex + 1,
     sheetCount: form.sheets.length,
   });
-  const titles = markup`<div class="titles">${form.overline}<h1>${form.title}</h1></div>`;
-  const department = markup`<div class="department">${t('forms.healthDepartment')}</div>`;
+  const titles = buildMarkup`<div class="titles">${form.overline}<h1>${form.title}</h1></div>`;
+  const department = buildMarkup`<div class="department">${t('forms.healthDepartment')}</div>`;
   return [
-    {weight: 1, renderContent: width => markup`${renderValue(municipality, width)}${department}`},
+    {
+      weight: 1,
+      renderContent: width => buildMarkup`${renderValue(municipality, width)}${department}`,
+    },
     {weight: TITLE_WEIGHT, renderContent: () => titles},
-    {weight: 1, renderContent: () => markup`<div class="sheet-label">${sheetLabel}</div>`},
+    {weight: 1, renderContent: () => buildMarkup`<div class="sheet-label">${sheetLabel}</div>`},
   ];
 }
 
-/** Prints each sheet on one page, between the masthead and the legend and signature lines. */
+/** Prints each sheet on one page, between the title band and the footer band. */
 export function buildFormDocument(form: Form, context: PrintContext): PdfDocument {
   const {t, language} = context;
   const {width, height} = MAX_SHEET_SIZES[form.orientation];
   const footerBand = createFooterBand(form, context);
   const sheets = form.sheets.map((sheet, sheetIndex) => {
-    const bands = [createMastheadBand(form, sheetIndex, t), ...sheet.bands, footerBand];
+    const bands = [createTitleBand(form, sheetIndex, t), ...sheet.bands, footerBand];
     const content = bands.map(band => renderBand(band, width - 2 * SHEET_PADDING, language));
-    return markup`<div class="sheet" style="max-height:${height}px">${content}</div>`;
+    return buildMarkup`<div class="sheet" style="max-height:${height}px">${content}</div>`;
   });
-  const {html} = markup`<!DOCTYPE html>
+  const {html} = buildMarkup`<!DOCTYPE html>
 <html lang="${language}">
 <head>
 <meta charset="utf-8">

@@ -1,4 +1,4 @@
-/** HTML that is safe to insert. Only the `markup` tag creates it. */
+/** HTML that is safe to insert. Only the `buildMarkup` tag creates it. */
 export interface Markup {
   readonly html: string;
 }
@@ -24,7 +24,7 @@ function toHtml(value: Interpolation): string {
 }
 
 /** A template tag that escapes every interpolated string. */
-export function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
   return {
     html: literals.reduce((html, literal, index) => html + toHtml(values[index - 1]) + literal),
   };

@@ -1,4 +1,4 @@
-import {markup} from './markup';
+import {buildMarkup} from './markup';
 
 // All lengths are CSS pixels.
 
@@ -10,14 +10,14 @@ export const BAND_GAP = 4;
 export const BORDER_WIDTH = 1;
 
 /** Tables and blocks only, because flex and grid layouts print unreliably in old web views. */
-export const STYLESHEET = markup`
+export const STYLESHEET = buildMarkup`
 @page { margin: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
 body { margin: 0; color: #000; font: ${MIN_FONT_SIZE}px/9px Roboto, Helvetica, Arial, sans-serif; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 td, th { padding: 0; }
 
-.sheet { box-sizing: border-box; width: 100%; padding: 13px ${SHEET_PADDING}px 2px; overflow: hidden; }
+.sheet { box-sizing: border-box; width: 100%; padding: 18px ${SHEET_PADDING}px 1px; overflow: hidden; }
 .sheet + .sheet { page-break-before: always; }
 .department { font-size: 9px; line-height: 12px; }
 .titles { font-size: 10px; line-height: 12px; text-align: center; }
@@ -47,6 +47,6 @@ h2 { margin: 1px 0 -2px; font-size: 9px; line-height: 10px; }
 .text { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; word-wrap: break-word;
   margin-top: -1px; padding-top: 1px; }
 .figure { margin: 0 -50px; }
-.pivot { position: relative; }
+.anchor { position: relative; }
 .rotated { position: absolute; left: 50%; transform: translate(-50%, -50%) rotate(-90deg); }
 `;

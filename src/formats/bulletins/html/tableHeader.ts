@@ -1,7 +1,7 @@
 import {groupBy} from '../../../shared/utils/collections';
 import {listLeafColumns, type Column, type ColumnNode} from './columns';
 import {wrapText} from './fitText';
-import {markup, type Markup} from './markup';
+import {buildMarkup, type Markup} from './markup';
 import {BORDER_WIDTH, MIN_FONT_SIZE} from './stylesheet';
 
 const GROUP_ROW_HEIGHT = 11;
@@ -21,7 +21,7 @@ function listHeaderCells(nodes: readonly ColumnNode[], rowIndex: number): Header
 
 function renderColumnHeading({heading, isRotated}: Column, height: number): Markup {
   if (isRotated) {
-    return markup`<div class="pivot"><div class="rotated" style="width:${height}px">${heading}</div></div>`;
+    return buildMarkup`<div class="anchor"><div class="rotated" style="width:${height}px">${heading}</div></div>`;
   }
   return wrapText(heading, height, MIN_FONT_SIZE);
 }
@@ -34,17 +34,17 @@ export function renderTableHeader(nodes: readonly ColumnNode[], lastRowHeight: n
   function renderCell({node, rowIndex}: HeaderCell): Markup {
     if ('columns' in node) {
       const columnCount = listLeafColumns(node.columns).length;
-      return markup`<th colspan="${columnCount}" rowspan="${node.rowSpan ?? 1}">${node.heading}</th>`;
+      return buildMarkup`<th colspan="${columnCount}" rowspan="${node.rowSpan ?? 1}">${node.heading}</th>`;
     }
     const groupRowCount = lastRowIndex - rowIndex;
     const height = groupRowCount * GROUP_ROW_HEIGHT + lastRowHeight - BORDER_WIDTH;
-    return markup`<th rowspan="${groupRowCount + 1}">${renderColumnHeading(node, height)}</th>`;
+    return buildMarkup`<th rowspan="${groupRowCount + 1}">${renderColumnHeading(node, height)}</th>`;
   }
 
   const rows = Array.from({length: lastRowIndex + 1}, (_item, rowIndex) => {
     const height = rowIndex === lastRowIndex ? lastRowHeight : GROUP_ROW_HEIGHT;
     const cells = cellsByRowIndex.get(rowIndex) ?? [];
-    return markup`<tr style="height:${height}px">${cells.map(renderCell)}</tr>`;
+    return buildMarkup`<tr style="height:${height}px">${cells.map(renderCell)}</tr>`;
   });
-  return markup`<thead>${rows}</thead>`;
+  return buildMarkup`<thead>${rows}</thead>`;
 }

@@ -5,7 +5,7 @@ import {sumBy} from '../../../shared/utils/collections';
 import {renderColumnWidths, type Panel} from './bands';
 import {listLeafColumns, type CellValue, type Column, type ColumnNode} from './columns';
 import {fitFigure, fitText} from './fitText';
-import {markup, type Markup} from './markup';
+import {buildMarkup, type Markup} from './markup';
 import {BORDER_WIDTH} from './stylesheet';
 import {renderTableHeader} from './tableHeader';
 
@@ -15,7 +15,7 @@ export const MIN_ROW_HEIGHT = 17;
 /** The width of a cell that its content leaves free. */
 const CELL_INSET = 3;
 
-const BLANK_CELL = markup`<td></td>`;
+const BLANK_CELL = buildMarkup`<td></td>`;
 
 interface Table {
   className: string;
@@ -38,25 +38,27 @@ function renderTable(table: Table, width: number, language: Language): Markup {
     }
     const cellWidth = column.weight * widthPerWeight - CELL_INSET;
     if (typeof value === 'number') {
-      return markup`<td>${fitFigure(formatDecimal(value, language), cellWidth)}</td>`;
+      return buildMarkup`<td>${fitFigure(formatDecimal(value, language), cellWidth)}</td>`;
     }
     const text = fitText(value, {width: cellWidth, height: table.rowHeight - BORDER_WIDTH});
-    return column.isLeftAligned ? markup`<td class="left">${text}</td>` : markup`<td>${text}</td>`;
+    return column.isLeftAligned
+      ? buildMarkup`<td class="left">${text}</td>`
+      : buildMarkup`<td>${text}</td>`;
   }
 
   const rows = Array.from({length: table.rowCount}, (_item, rowIndex) => {
     const cells = columns.map(column => renderCell(column, column.cells[rowIndex]));
-    return markup`<tr style="height:${table.rowHeight}px">${cells}</tr>`;
+    return buildMarkup`<tr style="height:${table.rowHeight}px">${cells}</tr>`;
   });
   const totalRows = table.totalLabels.map((label, rowIndex) => {
     const labelSpan = columns.findIndex(column => column.totals);
-    const labelCell = markup`<td class="total-label" colspan="${labelSpan}">${label}</td>`;
+    const labelCell = buildMarkup`<td class="total-label" colspan="${labelSpan}">${label}</td>`;
     const cells = columns
       .slice(labelSpan)
       .map(column => renderCell(column, column.totals?.[rowIndex]));
-    return markup`<tr class="totals" style="height:${table.rowHeight}px">${labelCell}${cells}</tr>`;
+    return buildMarkup`<tr class="totals" style="height:${table.rowHeight}px">${labelCell}${cells}</tr>`;
   });
-  return markup`<table class="${table.className}">${renderColumnWidths(columns)}
+  return buildMarkup`<table class="${table.className}">${renderColumnWidths(columns)}
 ${renderTableHeader(table.columns, table.headingHeight)}
 <tbody>${rows}${totalRows}</tbody></table>`;
 }

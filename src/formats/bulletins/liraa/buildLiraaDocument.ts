@@ -5,12 +5,15 @@ import {computeLabTotals} from '../../../domain/totals/computeLabTotals';
 import {computeVisitTotals, type VisitTotals} from '../../../domain/totals/computeVisitTotals';
 import {formatDate} from '../../../i18n/dateFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
+import {splitIntoBatches} from '../../../shared/utils/collections';
 import {joinDetails} from '../../../shared/utils/text';
 import {formatAgent} from '../headerValues';
 import {createField, type Band} from '../html/bands';
 import {buildFormDocument, type PrintContext} from '../html/formDocument';
 import {createSheetGrid} from '../html/tables';
 import {createFieldGroup, createLaboratoryGroup} from './liraaColumns';
+
+const CATEGORIES_PER_LINE = 4;
 
 function listHeaderBands(
   {workDay, stateCode}: BulletinContent,
@@ -51,11 +54,10 @@ export function buildLiraaDocument(content: BulletinContent, context: PrintConte
     });
     return {municipality: workDay.municipality, bands: [...headerBands, [grid]]};
   });
-  const categoryLegend = joinDetails(
-    DEPOSIT_CATEGORIES.map(
-      category => `${category}\u00a0${t(`terms.depositCategoryDescriptions.${category}`)}`,
-    ),
+  const categoryLabels = DEPOSIT_CATEGORIES.map(
+    category => `${category} ${t(`terms.depositCategoryDescriptions.${category}`)}`,
   );
+  const categoryLines = splitIntoBatches(categoryLabels, CATEGORIES_PER_LINE).map(joinDetails);
   return buildFormDocument(
     {
       name: t('bulletins.kinds.LIRAA'),
@@ -63,7 +65,7 @@ export function buildLiraaDocument(content: BulletinContent, context: PrintConte
       overline: t('forms.liraa.survey'),
       orientation: 'landscape',
       sheets,
-      legendLines: [categoryLegend, t('forms.liraa.statusLegend')],
+      legendLines: [...categoryLines, t('forms.liraa.statusLegend')],
       signatureLabels: [
         t('forms.signatures.agent'),
         t('forms.signatures.supervisor'),
