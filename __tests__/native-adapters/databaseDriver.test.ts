@@ -57,6 +57,23 @@ it('archives the database together with its journal', async () => {
   ]);
 });
 
+it('renames the database directory before it deletes it', async () => {
+  jest.mocked(RNFS.exists).mockResolvedValue(true);
+
+  await nativeDatabaseDriver.deleteAllFiles();
+
+  expect(RNFS.moveFile).toHaveBeenCalledWith('/app/files/database', '/app/files/database-deleted');
+  expect(jest.mocked(RNFS.unlink).mock.calls).toEqual([['/app/files/database-deleted']]);
+});
+
+it('completes an interrupted deletion when it opens', async () => {
+  jest.mocked(RNFS.exists).mockResolvedValue(true);
+
+  await nativeDatabaseDriver.openConnection(OPTIONS);
+
+  expect(jest.mocked(RNFS.unlink).mock.calls).toEqual([['/app/files/database-deleted']]);
+});
+
 it('treats an empty marker file as no marker', async () => {
   jest.mocked(RNFS.exists).mockResolvedValue(true);
   jest.mocked(RNFS.readFile).mockResolvedValue('');

@@ -30,7 +30,10 @@ export const browserDatabaseDriver: DatabaseDriver = {
   },
   hasDatabaseFile: () => callWorker({type: 'hasFile'}),
   archiveDatabaseFile: archiveName => callWorker({type: 'archive', archiveName}),
-  deleteArchivedFiles: () => callWorker({type: 'deleteArchives'}),
+  async deleteAllFiles() {
+    localStorage.removeItem(MARKER_STORAGE_KEY);
+    await callWorker({type: 'deleteAll'});
+  },
   readMarker: async () => localStorage.getItem(MARKER_STORAGE_KEY),
   writeMarker: async content => localStorage.setItem(MARKER_STORAGE_KEY, content),
 };

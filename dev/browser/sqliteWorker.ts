@@ -6,7 +6,7 @@ import type {SqlValue} from '../../src/services/database-driver/DatabaseDriver';
 export type WorkerRequest =
   | {type: 'execute'; statement: string; parameters: SqlValue[]}
   | {type: 'archive'; archiveName: string}
-  | {type: 'open' | 'close' | 'hasFile' | 'deleteArchives' | 'deleteAll'};
+  | {type: 'open' | 'close' | 'hasFile' | 'deleteAll'};
 
 export type WorkerResponse = {result: unknown} | {errorMessage: string};
 
@@ -43,11 +43,6 @@ async function handleRequest(request: WorkerRequest): Promise<unknown> {
         );
       }
       return pool.unlink(DATABASE_PATH);
-    case 'deleteArchives':
-      return pool
-        .getFileNames()
-        .filter(name => name.startsWith(ARCHIVE_PREFIX))
-        .map(name => pool.unlink(name));
     case 'deleteAll':
       return pool.wipeFiles();
   }

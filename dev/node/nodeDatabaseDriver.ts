@@ -40,7 +40,10 @@ export function createNodeDatabaseDriver(directory: string): DatabaseDriver {
         }
       }
     },
-    deleteArchivedFiles: async () => fs.rmSync(archiveDirectory, {recursive: true, force: true}),
+    async deleteAllFiles() {
+      fs.rmSync(directory, {recursive: true});
+      fs.mkdirSync(directory);
+    },
     readMarker: async () =>
       fs.existsSync(markerPath) ? fs.readFileSync(markerPath, 'utf8') : null,
     writeMarker: async content => fs.writeFileSync(markerPath, content),

@@ -74,6 +74,22 @@ export async function replaceUnreadableDatabase(services: StorageServices): Prom
   return connectAndMigrate(services, hexKey, true);
 }
 
+/**
+ * Closes and deletes `database`, overwrites its key, and opens an empty one. Unlike deleting rows,
+ * this takes constant time and needs no free disk space.
+ */
+export async function recreateDatabase(
+  services: StorageServices,
+  database: Database,
+): Promise<Database> {
+  const {databaseDriver, secureStore} = services;
+  const keyName = (await databaseDriver.readMarker()) ?? INITIAL_KEY_NAME;
+  await database.destroy();
+  await databaseDriver.deleteAllFiles();
+  await createDatabaseKey(secureStore, keyName);
+  return openDatabase(services);
+}
+
 async function connectAndMigrate(
   {databaseDriver}: StorageServices,
   hexKey: string,

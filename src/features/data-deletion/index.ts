@@ -1,2 +1,3 @@
 export {BackupOffer} from './components/BackupOffer';
 export {DataDeletionDialog} from './components/DataDeletionDialog';
+export {DataDeletionContext} from './hooks/useDataDeletion';

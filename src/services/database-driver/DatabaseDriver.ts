@@ -18,7 +18,8 @@ export interface DatabaseDriver {
   hasDatabaseFile(): Promise<boolean>;
   /** Renames the database file and its journal, where they exist. */
   archiveDatabaseFile(archiveName: string): Promise<void>;
-  deleteArchivedFiles(): Promise<void>;
+  /** Deletes the database file, the marker and the archives atomically. Close the database first. */
+  deleteAllFiles(): Promise<void>;
   readMarker(): Promise<string | null>;
   writeMarker(content: string): Promise<void>;
 }

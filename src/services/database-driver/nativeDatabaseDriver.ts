@@ -5,6 +5,7 @@ import type {DatabaseDriver} from './DatabaseDriver';
 
 const DIRECTORY = `${RNFS.DocumentDirectoryPath}/database`;
 const ARCHIVE_DIRECTORY = `${DIRECTORY}/archive`;
+const DELETED_DIRECTORY = `${DIRECTORY}-deleted`;
 const MARKER_PATH = `${DIRECTORY}/marker`;
 const FILE_NAME = 'tubito.db';
 
@@ -18,6 +19,8 @@ export const nativeDatabaseDriver: DatabaseDriver = {
     if (!isSQLCipher()) {
       throw new Error('op-sqlite was built without "sqlcipher": true and would store plaintext');
     }
+    // Completes an interrupted deleteAllFiles.
+    await nativeFileSystem.deletePath(DELETED_DIRECTORY);
     await createDatabaseDirectory();
     const connection = open({
       name: FILE_NAME,
@@ -45,7 +48,11 @@ export const nativeDatabaseDriver: DatabaseDriver = {
     }
   },
 
-  deleteArchivedFiles: () => nativeFileSystem.deletePath(ARCHIVE_DIRECTORY),
+  async deleteAllFiles() {
+    // A rename is atomic, whereas an interrupted deletion could leave the marker without its file.
+    await RNFS.moveFile(DIRECTORY, DELETED_DIRECTORY);
+    await nativeFileSystem.deletePath(DELETED_DIRECTORY);
+  },
 
   async readMarker() {
     const content = (await RNFS.exists(MARKER_PATH)) ? await RNFS.readFile(MARKER_PATH) : '';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FeedbackHost} from '../../../shared/components/overlay/FeedbackHost';
-import {AppStoresContext, useAppStores} from '../../../shared/hooks/useAppStores';
+import {AppStoresContext} from '../../../shared/hooks/useAppStores';
 import {useServices} from '../../../shared/hooks/useServices';
 import {createAppStores} from '../../../shared/stores/appStores';
 import {useAppLock} from '../hooks/useAppLock';
@@ -14,15 +14,9 @@ interface AppLockProps {
 /** Covers `children` while the app is locked. They stay mounted, so no input is lost. */
 export function AppLock({children}: AppLockProps): ReactElement {
   const services = useServices();
-  const {dialogStore, toastStore} = useAppStores();
   const {isLocked, unlockApp} = useAppLock();
   // Separate stores keep the covered screen's dialogs under the lock, and the lock's above it.
   const [lockStores] = useState(() => createAppStores(services));
-
-  function dismissCoveredFeedback(): void {
-    dialogStore.getState().resolveConfirmation(false);
-    toastStore.setState({toasts: []});
-  }
 
   return (
     <View style={styles.fill}>
@@ -33,7 +27,7 @@ export function AppLock({children}: AppLockProps): ReactElement {
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <AppStoresContext value={lockStores}>
             <FeedbackHost>
-              <LockScreen onUnlock={unlockApp} onDataDeleted={dismissCoveredFeedback} />
+              <LockScreen onUnlock={unlockApp} />
             </FeedbackHost>
           </AppStoresContext>
         </View>

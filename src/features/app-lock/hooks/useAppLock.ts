@@ -28,10 +28,5 @@ export function useAppLock(): {isLocked: boolean; unlockApp(): void} {
   );
   useAppStateChange(handleAppStateChange);
 
-  // Deleting all data from the lock removes the PIN.
-  if (isLocked && !hasPin) {
-    setIsLocked(false);
-  }
-
   return {isLocked, unlockApp: () => setIsLocked(false)};
 }

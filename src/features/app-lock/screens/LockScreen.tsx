@@ -13,10 +13,9 @@ import {PinVerification} from '../components/PinVerification';
 
 interface LockScreenProps {
   onUnlock(): void;
-  onDataDeleted(): void;
 }
 
-export function LockScreen({onUnlock, onDataDeleted}: LockScreenProps): ReactElement {
+export function LockScreen({onUnlock}: LockScreenProps): ReactElement {
   const {t} = useTranslation();
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
 
@@ -47,7 +46,6 @@ export function LockScreen({onUnlock, onDataDeleted}: LockScreenProps): ReactEle
       {isDeletionOpen && (
         <DataDeletionDialog
           message={t('appLock.forgottenPin.message')}
-          onDeleted={onDataDeleted}
           onClose={() => setIsDeletionOpen(false)}
         />
       )}

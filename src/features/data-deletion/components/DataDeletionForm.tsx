@@ -7,20 +7,16 @@ import {Columns} from '../../../shared/components/layout/Columns';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
+import {useDataDeletion} from '../hooks/useDataDeletion';
 
 interface DataDeletionFormProps {
-  isDeleting: boolean;
-  onConfirm(): void;
   onCancel(): void;
 }
 
-export function DataDeletionForm({
-  isDeleting,
-  onConfirm,
-  onCancel,
-}: DataDeletionFormProps): ReactElement {
+export function DataDeletionForm({onCancel}: DataDeletionFormProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
+  const deletionAction = useDataDeletion();
   const form = useSchemaForm(createDeletionSchema(language), {keyword: ''});
   return (
     <FormProvider {...form}>
@@ -28,19 +24,12 @@ export function DataDeletionForm({
         name="keyword"
         label={t('settings.deletion.keywordLabel', {keyword: DELETION_KEYWORDS[language]})}
         autoCapitalize="characters"
-        isDisabled={isDeleting}
       />
       <Columns>
-        <ActionButton
-          label={t('common.actions.cancel')}
-          variant="secondary"
-          isDisabled={isDeleting}
-          onPress={onCancel}
-        />
+        <ActionButton label={t('common.actions.cancel')} variant="secondary" onPress={onCancel} />
         <ActionButton
           label={t('settings.deletion.confirm')}
-          isBusy={isDeleting}
-          onPress={form.handleSubmit(() => onConfirm())}
+          onPress={form.handleSubmit(() => deletionAction.runAction())}
         />
       </Columns>
     </FormProvider>
