@@ -10,6 +10,9 @@ jest.mock(
 
 Object.assign(Platform.constants, {isDisableAnimations: true});
 
+// React captures a stack trace for each element, and Jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({asyncUtilTimeout: 15_000});
 
 // Query results then render within the interaction that caused them, not on a later timer.
