@@ -4,10 +4,10 @@ import type {Address, Property} from './records';
 /** Sorts before every printable character, so a joined key orders by its first part first. */
 const KEY_SEPARATOR = '\u0001';
 
-const UNNUMBERED_PATTERN = /^(s ?[/.]? ?n[.º°o]*|sem (numero|n[.º°o]*))$/;
+const UNNUMBERED_PATTERN = /^(s ?[/.]? ?n[.º°o]*|sem (numero|n[.º°o]*)|0+|[-–—])$/;
 const SEQUENCE_PATTERN = /^(.*\d\w*) ?\/ ?(\d+)$/;
 
-/** Whether `number` is a spelling of `s/n` (sem número), which several properties can share. */
+/** Whether `number` is `s/n` (sem número), 0 or a dash, which several properties can share. */
 export function isUnnumbered(number: string): boolean {
   return UNNUMBERED_PATTERN.test(normalizeText(number));
 }
