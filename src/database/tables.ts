@@ -62,7 +62,7 @@ export interface DraftRow {
   updatedAt: Timestamp;
 }
 
-export interface SettingsRow extends Stored<Settings> {
+interface SettingsRow extends Stored<Settings> {
   id: 1;
 }
 

@@ -18,7 +18,7 @@ const ENGLISH_PATTERNS = {
   longWeekday: 'EEEE, d MMMM',
 };
 
-export type DateStyle = keyof typeof ENGLISH_PATTERNS;
+type DateStyle = keyof typeof ENGLISH_PATTERNS;
 
 const PATTERNS: Record<Language, Record<DateStyle, string>> = {
   en: ENGLISH_PATTERNS,

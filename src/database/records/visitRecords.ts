@@ -139,7 +139,7 @@ export async function attachVisitDetails(
   }));
 }
 
-export async function attachProperties(
+async function attachProperties(
   database: Database,
   visits: readonly Visit[],
 ): Promise<VisitWithProperty[]> {

@@ -12,7 +12,7 @@ const STOP_DELAY_MS = 2_000;
 
 export type LocationStatus = 'SEARCHING' | 'LOCATED' | 'TIMED_OUT' | LocationFailure;
 
-export interface LocationState {
+interface LocationState {
   status: LocationStatus;
   fixes: LocationFix[];
 }

@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Tone} from '../../theme';
 import type {IconName} from '../components/ui/Icon';
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   icon: IconName;
   tone: Tone;
   title: string;

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-export interface Toast {
+interface Toast {
   /** A toast replaces only the previous one of its kind, so a success never hides a warning. */
   kind: 'success' | 'warning';
   message: string;
