@@ -3,6 +3,7 @@ export function createFsLibraryMock() {
   const methodNames = [
     'appendFile',
     'exists',
+    'getFSInfo',
     'mkdir',
     'moveFile',
     'readDir',

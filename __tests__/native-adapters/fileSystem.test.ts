@@ -1,5 +1,6 @@
 import RNFS from 'react-native-fs';
 import {nativeFileSystem} from '../../src/services/file-system/nativeFileSystem';
+import {getUserMessage} from '../../src/shared/utils/errors';
 
 jest.mock('react-native-fs', () => require('../../test/createFsLibraryMock').createFsLibraryMock());
 
@@ -34,4 +35,16 @@ it('ignores the deletion of a missing path, which the library rejects', async ()
   jest.mocked(RNFS.unlink).mockRejectedValue(new Error('File does not exist'));
 
   await expect(nativeFileSystem.deletePath('/app/cache/a')).resolves.toBeUndefined();
+});
+
+it.each([
+  [4_096, 'common.errors.diskFull'],
+  [1_000_000_000, 'common.errors.unexpected'],
+])('reports a failed iOS write with %i free bytes as %s', async (freeSpace, expectedKey) => {
+  jest.mocked(RNFS.appendFile).mockRejectedValue({code: 'ERNFS0', message: 'RNFS error 0.'});
+  jest.mocked(RNFS.getFSInfo).mockResolvedValue({freeSpace});
+
+  const message = await nativeFileSystem.appendText('/app/cache/a', 'a').catch(getUserMessage);
+
+  expect(message).toEqual({key: expectedKey});
 });
