@@ -2,33 +2,17 @@ import type {Cell, CellRichTextValue, Worksheet} from 'exceljs';
 import type {ImportSource} from '../../domain/merge/ImportSource';
 import {ignoreProgress, type ProgressReporter} from '../../shared/utils/progress';
 import {createFileError} from './fileErrors';
-import {loadExcelJs} from './loadExcelJs';
 import {findHeader, listMissingColumns, MAX_HEADER_LINE_NUMBER} from './table/findHeader';
 import {readTable, type RowBatch} from './table/readTable';
 import type {ReadOptions} from './table/TableFormat';
 import type {RawRow} from './table/TableRow';
+import {loadWorksheets} from './xlsx-reader/loadWorksheets';
 
 const ROWS_PER_BATCH = 100;
 
-async function loadWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
-  const {Workbook} = loadExcelJs();
-  try {
-    // exceljs creates an object for each cell of a validated range, often a million a column.
-    const workbook = await new Workbook().xlsx.load(new Uint8Array(bytes).buffer, {
-      ignoreNodes: ['dataValidations'],
-    });
-    return workbook.worksheets;
-  } catch {
-    throw createFileError('unreadableWorkbook');
-  }
-}
-
 /** Returns the text that a CSV of the worksheet would have in `cell`. */
 function getCellText(cell: Cell): string {
-  // A value merged down a column applies to each row. One merged across columns is a title.
-  if (cell.master.col !== cell.col) {
-    return '';
-  }
+  // `master` is the top cell of a merged range, and otherwise `cell` itself.
   const {formula, result, numFmt} = cell.master;
   const value: unknown = formula ? result : cell.master.value;
   if (value instanceof Date) {

@@ -65,6 +65,8 @@ export const spreadsheets = {
       'Line {{lineNumber}} has a misplaced quotation mark, so its columns cannot be told apart.',
     unreadableWorkbook:
       'This XLSX file is damaged or has a password. Save it again, or save it as "CSV UTF-8".',
+    workbookTooLarge:
+      'This XLSX file has too many cells to open on a phone. Save the list as "CSV UTF-8" and import that.',
     visitWorkbook: 'Visits cannot be imported from XLSX. Ask the agent for the CSV or the backup.',
     readingWorkbook:
       'Ovitrap readings cannot be imported from XLSX. Save the file as "CSV UTF-8" and import it again.',

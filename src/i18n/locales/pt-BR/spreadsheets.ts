@@ -67,6 +67,8 @@ export const spreadsheets: Translations['spreadsheets'] = {
       'A linha {{lineNumber}} tem aspas fora do lugar, e não dá para separar as colunas.',
     unreadableWorkbook:
       'Este arquivo XLSX está danificado ou tem senha. Salve de novo, ou salve como "CSV UTF-8".',
+    workbookTooLarge:
+      'Este XLSX tem células demais para abrir no celular. Salve a lista como "CSV UTF-8" e importe de novo.',
     visitWorkbook: 'Não dá para importar visitas de um XLSX. Peça ao agente o CSV ou o backup.',
     readingWorkbook:
       'Não dá para importar leituras de ovitrampas de um XLSX. Salve o arquivo como "CSV UTF-8" e importe de novo.',

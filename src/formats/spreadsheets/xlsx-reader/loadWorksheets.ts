@@ -1,0 +1,60 @@
+import type {WorkbookModel, Worksheet, WorksheetModel} from 'exceljs';
+import {BYTES_PER_MEGABYTE} from '../../../config/limits';
+import {UserFacingError} from '../../../shared/utils/errors';
+import {createFileError} from '../fileErrors';
+import {loadExcelJs} from '../loadExcelJs';
+import {getUncompressedSize} from './getUncompressedSize';
+
+/** The types of exceljs omit these fields. */
+interface ParsedWorksheet extends WorksheetModel {
+  rows?: unknown[];
+  mergeCells?: string[] | null;
+}
+
+/** exceljs holds a whole workbook in memory, at about 20 times the size of its XML. */
+const MAX_UNCOMPRESSED_BYTES = 16 * BYTES_PER_MEGABYTE;
+
+const RANGE_PATTERN = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/;
+
+/** Parses the XML of a workbook. Ranges stay text such as `A1:D9` until a Workbook takes it. */
+async function parseModel(bytes: Uint8Array): Promise<WorkbookModel> {
+  const workbook = new (loadExcelJs().Workbook)();
+  // `load` ends by assigning `model`. A data property keeps that value and bypasses the setter.
+  Object.defineProperty(workbook, 'model', {writable: true});
+  await workbook.xlsx.load(new Uint8Array(bytes).buffer, {ignoreNodes: ['dataValidations']});
+  return workbook.model;
+}
+
+/** Keeps the first column of each merged range that spans several existing rows. */
+function keepVerticalMerges(worksheet: ParsedWorksheet): ParsedWorksheet {
+  const {rows = [], mergeCells} = worksheet;
+  const verticalRanges = mergeCells?.flatMap(range => {
+    const [, column, firstRow, lastRow] = RANGE_PATTERN.exec(range) ?? [];
+    const rowCount = Number(lastRow) - Number(firstRow) + 1;
+    return rowCount > 1 && rowCount <= rows.length
+      ? `${column}${firstRow}:${column}${lastRow}`
+      : [];
+  });
+  return {...worksheet, mergeCells: verticalRanges};
+}
+
+/** Rejects with a UserFacingError when `bytes` is not a workbook, or is too large for a phone. */
+export async function loadWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
+  try {
+    if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
+      throw createFileError('workbookTooLarge');
+    }
+    const model = await parseModel(bytes);
+    const workbook = new (loadExcelJs().Workbook)();
+    // exceljs creates an object for each cell of a validated, named or merged range, and a range
+    // of whole columns has millions.
+    workbook.model = {
+      ...model,
+      definedNames: [],
+      worksheets: model.worksheets.map(keepVerticalMerges),
+    };
+    return workbook.worksheets;
+  } catch (error) {
+    throw error instanceof UserFacingError ? error : createFileError('unreadableWorkbook');
+  }
+}
