@@ -54,8 +54,8 @@ export function buildSource(
     agentName: 'Bruno Lima',
     municipality: 'Vila Serena',
     datedAt: TEST_NOW,
-    recordsWithIds: {...createEmptyRecordSet(), ...records},
-    recordsWithoutIds: createEmptyRecordSet(),
+    exportedRecords: {...createEmptyRecordSet(), ...records},
+    derivedRecords: createEmptyRecordSet(),
     ignoredColumns: [],
     invalidRows: [],
     ...overrides,
@@ -63,8 +63,8 @@ export function buildSource(
 }
 
 function buildRowSource(kind: ImportSource['kind'], rows: Partial<RecordSet>) {
-  const recordsWithoutIds = {...createEmptyRecordSet(), ...rows};
-  return buildSource({}, {kind, agentName: null, datedAt: null, recordsWithoutIds});
+  const derivedRecords = {...createEmptyRecordSet(), ...rows};
+  return buildSource({}, {kind, agentName: null, datedAt: null, derivedRecords});
 }
 
 function buildPropertyRows(rows: Array<Partial<Property>>) {

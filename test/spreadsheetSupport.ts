@@ -101,7 +101,7 @@ export async function readInvalidRows(text: string) {
 export async function readValidRecords(text: string) {
   const source = await readCsv(text);
   expect(describeInvalidRows(source)).toEqual([]);
-  return source.recordsWithoutIds;
+  return source.derivedRecords;
 }
 
 /** Resolves the English message with which `reading` rejects the file. */

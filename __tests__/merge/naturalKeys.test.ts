@@ -61,8 +61,8 @@ describe('a property list', () => {
     const plan = await importSources(database, list);
 
     expect(plan.notices[0].differences).toEqual([
-      {fieldName: 'side', recordValue: '1', rowValue: '3', isApplied: false},
-      {fieldName: 'residentCount', recordValue: null, rowValue: 4, isApplied: true},
+      {fieldName: 'side', recordValue: '1', fileValue: '3', isApplied: false},
+      {fieldName: 'residentCount', recordValue: null, fileValue: 4, isApplied: true},
     ]);
   });
 

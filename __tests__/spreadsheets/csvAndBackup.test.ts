@@ -10,11 +10,11 @@ import {buildSettings, TEST_NOW, TEST_TODAY} from '../../test/factories';
 import {createBackupText} from '../../test/mergeSupport';
 import {openTestDatabase} from '../../test/testDatabase';
 
-function indexVisitRows({recordsWithIds}: ImportSource) {
-  const properties = indexById(recordsWithIds.properties);
-  const workDays = indexById(recordsWithIds.workDays);
+function indexVisitRows({exportedRecords}: ImportSource) {
+  const properties = indexById(exportedRecords.properties);
+  const workDays = indexById(exportedRecords.workDays);
   return Object.fromEntries(
-    recordsWithIds.visits.map(visit => [
+    exportedRecords.visits.map(visit => [
       visit.id,
       {visit, property: properties.get(visit.propertyId), workDay: workDays.get(visit.workDayId)},
     ]),

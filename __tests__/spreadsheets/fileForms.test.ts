@@ -69,7 +69,7 @@ describe('a file as people save it', () => {
     const source = await readCsv(buildPropertyCsv({Nº: '1', Número: '250'}));
 
     expect(source.ignoredColumns).toEqual(['Nº']);
-    expect(source.recordsWithoutIds.properties).toMatchObject([{number: '250'}]);
+    expect(source.derivedRecords.properties).toMatchObject([{number: '250'}]);
   });
 
   it('numbers lines as a spreadsheet program does', async () => {

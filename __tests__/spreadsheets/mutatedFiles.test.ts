@@ -101,15 +101,15 @@ it.each([
 });
 
 it('takes no altered visit from an export that is cut at any point', async () => {
-  const {visits} = (await readCsv(EXPORTED_FILE)).recordsWithIds;
+  const {visits} = (await readCsv(EXPORTED_FILE)).exportedRecords;
 
   await fc.assert(
     fc.asyncProperty(fc.noBias(fc.nat(EXPORTED_FILE.length)), async length => {
       const sources = await readSources(EXPORTED_FILE.slice(0, length));
 
       const importedVisits = sources.flatMap(source => [
-        ...source.recordsWithIds.visits,
-        ...source.recordsWithoutIds.visits,
+        ...source.exportedRecords.visits,
+        ...source.derivedRecords.visits,
       ]);
       expect(visits).toEqual(expect.arrayContaining(importedVisits));
     }),

@@ -3,6 +3,7 @@ import {loadExcelJs} from '../../src/formats/spreadsheets/loadExcelJs';
 import {MissingBlockError} from '../../src/formats/spreadsheets/MissingBlockError';
 import {readCsv} from '../../src/formats/spreadsheets/readCsv';
 import {readXlsx} from '../../src/formats/spreadsheets/readXlsx';
+import {loadWorksheets} from '../../src/formats/spreadsheets/xlsx-reader/loadWorksheets';
 import {ignoreProgress} from '../../src/shared/utils/progress';
 import {
   buildPropertyCsv,
@@ -71,7 +72,7 @@ describe('a CSV property list', () => {
   it('takes the default block when it has no block column', async () => {
     const source = await readCsv(LIST_WITHOUT_BLOCKS, ignoreProgress, {defaultBlock: '9'});
 
-    expect(source.recordsWithoutIds.properties).toMatchObject([{block: '9'}]);
+    expect(source.derivedRecords.properties).toMatchObject([{block: '9'}]);
   });
 
   it('combines the values of a repeated address', async () => {
@@ -104,7 +105,7 @@ describe('an XLSX property list', () => {
 
     const source = await readXlsx(bytes);
 
-    expect(source.recordsWithoutIds).toEqual(await readValidRecords(buildPropertyCsv({})));
+    expect(source.derivedRecords).toEqual(await readValidRecords(buildPropertyCsv({})));
   });
 
   it('is read to its last row', async () => {
@@ -112,7 +113,7 @@ describe('an XLSX property list', () => {
 
     const source = await readXlsx(await buildWorkbook({RG: [HEADER, ...rows]}));
 
-    expect(source.recordsWithoutIds.properties).toHaveLength(250);
+    expect(source.derivedRecords.properties).toHaveLength(250);
   });
 
   it('has formulas, links and mixed fonts read as they show', async () => {
@@ -125,7 +126,7 @@ describe('an XLSX property list', () => {
 
     const source = await readXlsx(await buildWorkbook({RG: [HEADER, row]}));
 
-    expect(source.recordsWithoutIds.properties).toMatchObject([
+    expect(source.derivedRecords.properties).toMatchObject([
       {neighbourhood: 'Centro', block: '3', street: 'Rua A'},
     ]);
   });
@@ -135,7 +136,7 @@ describe('an XLSX property list', () => {
       worksheet.getCell('B2').numFmt = '000';
     });
 
-    expect((await readXlsx(bytes)).recordsWithoutIds.properties).toMatchObject([{block: '003'}]);
+    expect((await readXlsx(bytes)).derivedRecords.properties).toMatchObject([{block: '003'}]);
   });
 
   it('applies a cell merged down a column to each of its rows', async () => {
@@ -143,7 +144,7 @@ describe('an XLSX property list', () => {
       worksheet.mergeCells('A2:A3'),
     );
 
-    expect((await readXlsx(bytes)).recordsWithoutIds.properties).toMatchObject([
+    expect((await readXlsx(bytes)).derivedRecords.properties).toMatchObject([
       {neighbourhood: 'Centro', number: '10'},
       {neighbourhood: 'Centro', number: '12'},
     ]);
@@ -186,6 +187,33 @@ describe('an XLSX property list', () => {
     const bytes = await buildWorkbook(rowsByWorksheet);
 
     expect(await getRejectionMessage(readXlsx(bytes))).toMatch(expectedMessage);
+  });
+
+  it('is rejected when it expands past the memory limit', async () => {
+    const rows = Array.from({length: 600}, (_, index) => [String(index).padEnd(30_000, 'x')]);
+    const bytes = await buildWorkbook({RG: [HEADER, ROW], Notas: rows});
+
+    expect(await getRejectionMessage(readXlsx(bytes))).toMatch(/too many cells to open on a phone/);
+  });
+
+  it('is loaded without its named ranges, which can have millions of cells', async () => {
+    const bytes = await buildWorkbook({RG: [HEADER, ROW]}, ({workbook}) =>
+      workbook.definedNames.add('RG!A1:D9', 'Lista'),
+    );
+
+    const [{workbook}] = await loadWorksheets(bytes);
+
+    expect(workbook.definedNames.model).toEqual([]);
+  });
+
+  it('is loaded without the cells of a title merged across many columns', async () => {
+    const bytes = await buildWorkbook({RG: [['RG 2027'], HEADER, ROW]}, worksheet =>
+      worksheet.mergeCells('A1:Z1'),
+    );
+
+    const [worksheet] = await loadWorksheets(bytes);
+
+    expect(worksheet.hasMerges).toBe(false);
   });
 
   it('is rejected when it is truncated', async () => {

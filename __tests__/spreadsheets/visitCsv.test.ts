@@ -75,7 +75,7 @@ function toRecordSet(rows: VisitRow[]) {
 }
 
 async function readRecords(text: string) {
-  return (await readCsv(text)).recordsWithIds;
+  return (await readCsv(text)).exportedRecords;
 }
 
 describe('writing', () => {
@@ -136,8 +136,8 @@ describe.each(LANGUAGES)('a round trip in %s', language => {
       agentName: 'Ana Souza',
       municipality: 'Vila Serena',
       datedAt: FULL_ROW.visit.updatedAt,
-      recordsWithIds: toRecordSet(rows),
-      recordsWithoutIds: createEmptyRecordSet(),
+      exportedRecords: toRecordSet(rows),
+      derivedRecords: createEmptyRecordSet(),
       ignoredColumns: [],
       invalidRows: [],
     });
@@ -222,8 +222,8 @@ describe('an export that was saved again', () => {
 
     const source = await readCsv(text);
 
-    expect(source.recordsWithIds.visits).toEqual([FULL_ROW.visit]);
-    expect(source.recordsWithoutIds.visits).toMatchObject([{entryTime: '08:00', updatedAt: 0}]);
+    expect(source.exportedRecords.visits).toEqual([FULL_ROW.visit]);
+    expect(source.derivedRecords.visits).toMatchObject([{entryTime: '08:00', updatedAt: 0}]);
   });
 
   it('keeps the later version of a visit that two pasted exports share', async () => {

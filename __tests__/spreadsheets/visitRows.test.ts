@@ -196,7 +196,7 @@ describe('several visit rows', () => {
   it('keep no work day or property of an invalid row', async () => {
     const text = buildVisitCsv({}, {Data: '09/03/2027', Número: '12', B: 'x'});
 
-    const {workDays, properties, visits} = (await readCsv(text)).recordsWithoutIds;
+    const {workDays, properties, visits} = (await readCsv(text)).derivedRecords;
 
     expect([workDays.length, properties.length, visits.length]).toEqual([1, 1, 1]);
   });

@@ -33,8 +33,8 @@ async function deleteWorkDays(transaction: Database, ids: readonly string[]): Pr
 }
 
 /**
- * SQLite checks the unique code index row by row, which two traps that swap codes would fail.
- * This takes `ovitraps` out of that index until they are written.
+ * SQLite checks the unique code index row by row, which fails when two ovitraps swap codes.
+ * A non-null `deletedAt` excludes `ovitraps` from that index until the upsert overwrites it.
  */
 async function releaseOvitrapCodes(
   transaction: Database,
@@ -77,7 +77,7 @@ export function applyMergePlan(
     await deleteByIds(transaction, 'ovitraps', idsToRemove.ovitraps);
     await releaseOvitrapCodes(transaction, recordsToWrite.ovitraps);
     await upsertRecordSet(transaction, recordsToWrite, reportProgress);
-    // Visits referred to these until the upsert above.
+    // These deletions follow the upsert, which points their visits at the replacing records.
     await deleteWorkDays(transaction, idsToRemove.workDays);
     await deleteByIds(transaction, 'properties', idsToRemove.properties);
 

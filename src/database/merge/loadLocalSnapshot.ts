@@ -1,14 +1,15 @@
 import {getAddressKey} from '../../domain/addresses';
 import type {ImportSource} from '../../domain/merge/ImportSource';
 import type {LocalSnapshot} from '../../domain/merge/MergeContext';
-import {getVisitDayKey, isUneditedRow} from '../../domain/merge/naturalKeys';
+import {getVisitDayKey, isUneditedDerivedRecord} from '../../domain/merge/naturalKeys';
 import {isLive} from '../../domain/merge/recordComparison';
 import {createRecordMaps} from '../../domain/merge/recordMaps';
+import {createYieldingLoop, type YieldingLoop} from '../../domain/merge/yieldingLoop';
 import type {MergeableRecord, RecordSet} from '../../domain/records';
-import {groupBy, splitIntoBatches} from '../../shared/utils/collections';
+import {groupBy, indexById, splitIntoBatches} from '../../shared/utils/collections';
 import type {ProgressReporter} from '../../shared/utils/progress';
 import {normalizeText} from '../../shared/utils/text';
-import {findPropertiesByIds, toProperty} from '../records/propertyRecords';
+import {findPropertiesByIds} from '../records/propertyRecords';
 import {findVisitsByIds} from '../records/visitRecords';
 import {findWorkDaysByIds} from '../records/workDayRecords';
 import {findSettings} from '../repositories/settingsRepository';
@@ -16,7 +17,7 @@ import type {Database} from '../tables';
 import {
   findConcurrentWorkDays,
   findLiveOvitrapIds,
-  findLivePropertyRows,
+  findLivePropertyKeys,
   findOvitrapsBy,
   findReadingIds,
   findReadingsByIds,
@@ -27,8 +28,10 @@ const KEYS_PER_QUERY = 250;
 
 interface LoadContext extends LocalSnapshot {
   database: Database;
+  /** The exported and derived records of all the files. */
   incoming: RecordSet;
   yieldToUi(): Promise<void>;
+  forEachItem: YieldingLoop;
 }
 
 function listIds(records: readonly MergeableRecord[]): string[] {
@@ -48,40 +51,47 @@ async function readInBatches<Key, Item>(
   return pages.flat();
 }
 
-/** Adds the records with `ids` that `records` does not hold yet. */
+/** Adds the records with `ids` that `records` does not hold yet, in the order of `ids`. */
 async function loadByIds<Item extends MergeableRecord>(
-  context: LoadContext,
+  {database, yieldToUi}: LoadContext,
   records: Map<string, Item>,
   ids: readonly string[],
   findByIds: (database: Database, ids: string[]) => Promise<Item[]>,
 ): Promise<void> {
-  const missingIds = new Set(ids.filter(id => !records.has(id)));
-  for (const record of await readInBatches(context, missingIds, findByIds)) {
-    records.set(record.id, record);
+  for (const batch of splitIntoBatches(ids, KEYS_PER_QUERY)) {
+    const missingIds = batch.filter(id => !records.has(id));
+    const foundRecords = indexById(
+      missingIds.length > 0 ? await findByIds(database, missingIds) : [],
+    );
+    for (const id of missingIds) {
+      const record = foundRecords.get(id);
+      if (record) {
+        records.set(id, record);
+      }
+    }
+    await yieldToUi();
   }
 }
 
 async function loadProperties(context: LoadContext): Promise<void> {
-  const {incoming, records, fullyLoadedIds} = context;
-  for (const batch of splitIntoBatches(incoming.properties, KEYS_PER_QUERY)) {
-    const incomingByAddress = groupBy(batch, getAddressKey);
-    for (const row of await findLivePropertyRows(context.database, [...incomingByAddress.keys()])) {
-      records.properties.set(row.id, toProperty(row));
-      if (isReplaceable(row, incomingByAddress.get(row.addressKey))) {
-        fullyLoadedIds.add(row.id);
-      }
+  const {incoming, records, fullyLoadedIds, forEachItem} = context;
+  const addressKeys = new Set<string>();
+  const replacementKeys = new Set<string>();
+  await forEachItem(incoming.properties, property => {
+    const addressKey = getAddressKey(property);
+    addressKeys.add(addressKey);
+    if (!isUneditedDerivedRecord(property)) {
+      replacementKeys.add(addressKey);
     }
-    await context.yieldToUi();
-  }
-  await loadByIds(context, records.properties, listIds(incoming.properties), findPropertiesByIds);
-}
-
-/** Whether `localRecord` is a stored row that one of the records with its key can replace. */
-function isReplaceable(
-  localRecord: MergeableRecord,
-  sameKeyRecords: MergeableRecord[] = [],
-): boolean {
-  return isUneditedRow(localRecord) && !sameKeyRecords.every(isUneditedRow);
+  });
+  const sameAddressProperties = await readInBatches(context, addressKeys, findLivePropertyKeys);
+  await forEachItem(sameAddressProperties, property => {
+    if (isUneditedDerivedRecord(property) && replacementKeys.has(property.addressKey)) {
+      fullyLoadedIds.add(property.id);
+    }
+  });
+  const ids = listIds(sameAddressProperties).concat(listIds(incoming.properties));
+  await loadByIds(context, records.properties, ids, findPropertiesByIds);
 }
 
 async function loadWorkDays(context: LoadContext): Promise<void> {
@@ -135,10 +145,11 @@ async function loadReadings(context: LoadContext): Promise<void> {
   const incomingByCode = groupBy(incoming.ovitraps, ({code}) => normalizeText(code));
   const sameCodeIds: string[] = [];
   for (const ovitrap of records.ovitraps.values()) {
-    const sameCodeOvitraps = incomingByCode.get(normalizeText(ovitrap.code));
-    if (isReplaceable(ovitrap, sameCodeOvitraps)) {
+    const sameCodeOvitraps = incomingByCode.get(normalizeText(ovitrap.code)) ?? [];
+    const hasReplacement = !sameCodeOvitraps.every(isUneditedDerivedRecord);
+    if (isUneditedDerivedRecord(ovitrap) && hasReplacement) {
       fullyLoadedIds.add(ovitrap.id);
-    } else if (sameCodeOvitraps?.some(({id}) => id !== ovitrap.id)) {
+    } else if (sameCodeOvitraps.some(({id}) => id !== ovitrap.id)) {
       sameCodeIds.push(ovitrap.id);
     }
   }
@@ -164,7 +175,7 @@ async function loadParents(context: LoadContext): Promise<void> {
   await loadByIds(context, records.properties, propertyIds, findPropertiesByIds);
 }
 
-/** Each step uses the `fullyLoadedIds` that the earlier ones add. */
+/** A step adds a parent to `fullyLoadedIds`, and the later steps load its dependents. */
 const LOAD_STEPS = [
   loadProperties,
   loadWorkDays,
@@ -175,7 +186,7 @@ const LOAD_STEPS = [
 ];
 
 function concatenateRecords(sources: readonly ImportSource[]): RecordSet {
-  const recordSets = sources.flatMap(source => [source.recordsWithIds, source.recordsWithoutIds]);
+  const recordSets = sources.flatMap(source => [source.exportedRecords, source.derivedRecords]);
   return {
     properties: recordSets.flatMap(({properties}) => properties),
     workDays: recordSets.flatMap(({workDays}) => workDays),
@@ -187,7 +198,7 @@ function concatenateRecords(sources: readonly ImportSource[]): RecordSet {
 
 /**
  * Reads the local records that share an id or a natural key with `sources`, and the dependents of
- * those that the merge may delete or replace. The cost follows the files, not the database.
+ * those that the merge may delete or replace. The time depends on the size of `sources`.
  */
 export async function loadLocalSnapshot(
   database: Database,
@@ -203,7 +214,8 @@ export async function loadLocalSnapshot(
   };
   for (const [stepIndex, runStep] of LOAD_STEPS.entries()) {
     const yieldToUi = (): Promise<void> => reportProgress(stepIndex / LOAD_STEPS.length);
-    await runStep({...snapshot, database, incoming, yieldToUi});
+    const forEachItem = createYieldingLoop(yieldToUi);
+    await runStep({...snapshot, database, incoming, yieldToUi, forEachItem});
   }
   return snapshot;
 }

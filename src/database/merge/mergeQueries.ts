@@ -1,22 +1,25 @@
 import type {LocalDate} from '../../domain/dates';
-import type {Ovitrap, OvitrapReading, WorkDay} from '../../domain/records';
+import type {MergeableRecord, Ovitrap, OvitrapReading, WorkDay} from '../../domain/records';
 import {normalizeText} from '../../shared/utils/text';
 import {selectValues} from '../expressions';
+import {sql} from '../kysely';
 import {toOvitrap} from '../records/ovitrapRecords';
 import {toWorkDay} from '../records/workDayRecords';
-import type {Database, PropertyRow} from '../tables';
+import type {Database} from '../tables';
 
-// These include tombstones, unless the name says "live".
+// Each query includes tombstones, unless its name contains "Live".
 
-export function findLivePropertyRows(
+/** The order is that of insertion, which is the file order for the `s/n` properties of a list. */
+export function findLivePropertyKeys(
   database: Database,
   addressKeys: readonly string[],
-): Promise<PropertyRow[]> {
+): Promise<Array<MergeableRecord & {addressKey: string}>> {
   return database
     .selectFrom('properties')
-    .selectAll()
+    .select(['id', 'updatedAt', 'deletedAt', 'addressKey'])
     .where('addressKey', 'in', selectValues(addressKeys))
     .where('deletedAt', 'is', null)
+    .orderBy(sql`rowid`)
     .execute();
 }
 

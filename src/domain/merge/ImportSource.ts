@@ -11,23 +11,24 @@ export interface InvalidRow {
   cause: Message;
 }
 
-/** The validated content of one file, in the form that the merge takes. */
+/** The validated content of one file. Each record set holds the parents of its records. */
 export interface ImportSource {
   kind: 'BACKUP' | 'VISITS' | 'PROPERTIES' | 'OVITRAP_READINGS';
   agentName: string | null;
   municipality: string | null;
   /** The export time, or the latest change in the file, when the file states either. */
   datedAt: Timestamp | null;
-  /** Records that carry their own id and `updatedAt`. Their references stay within this set. */
-  recordsWithIds: RecordSet;
+  /** Records that a phone exported, with the `id` and `updatedAt` that they have there. */
+  exportedRecords: RecordSet;
   /**
-   * Records from rows without ids, in file order, to be matched by natural key. Each has the
-   * UUID v5 of that key as its id and 0 as `updatedAt`. Their references stay within this set.
+   * Records built from spreadsheet rows without merge data, in file order. Each has the UUID v5
+   * of its natural key as `id`, and 0 as `updatedAt`.
    */
-  recordsWithoutIds: RecordSet;
+  derivedRecords: RecordSet;
   ignoredColumns: string[];
+  /** At most one for each line. */
   invalidRows: InvalidRow[];
-  /** Only a backup has these two. */
+  /** Only a backup has `settings` and `bulletins`. */
   settings?: PortableSettings;
   bulletins?: Bulletin[];
 }

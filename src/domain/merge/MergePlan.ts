@@ -36,7 +36,7 @@ export interface MergeCounts {
 /** What the preview shows and what the import writes. */
 export interface MergePlan {
   recordsToWrite: RecordSet;
-  /** Stored spreadsheet rows that a phone's own record replaces. They leave no tombstone. */
+  /** Stored derived records that a record with another id replaces. They leave no tombstone. */
   idsToRemove: Record<TableName, string[]>;
   bulletins: Bulletin[];
   /** Null unless the device has no settings and a source is a backup. */

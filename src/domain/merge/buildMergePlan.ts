@@ -1,7 +1,7 @@
-import {splitIntoBatches} from '../../shared/utils/collections';
-import type {MergeableRecord, Settings} from '../records';
+import type {MergeableRecord, RecordSet, Settings} from '../records';
 import {createInitialSettings} from '../settings';
-import {extractStoredRows} from './extractStoredRows';
+import {extractReplaceableRecords} from './extractReplaceableRecords';
+import {findDuplicateAddresses} from './findDuplicateAddresses';
 import type {ImportSource} from './ImportSource';
 import {keepReferencedParents} from './keepReferencedParents';
 import {mergeById} from './mergeById';
@@ -9,58 +9,24 @@ import {mergeByNaturalKey} from './mergeByNaturalKey';
 import type {LocalSnapshot, MergeContext} from './MergeContext';
 import type {MergePlan} from './MergePlan';
 import {resolveOvitrapCodes} from './ovitrapCodes';
-import {createRecordMaps, TABLE_NAMES, type TableName} from './recordMaps';
-import {reportDuplicateAddresses} from './reportDuplicateAddresses';
+import {createRecordMaps, TABLE_NAMES, type RecordMaps} from './recordMaps';
 import {summarizeMerge} from './summarizeMerge';
+import {createYieldingLoop} from './yieldingLoop';
 
-const ITEMS_PER_BATCH = 250;
-
-type RecordCollections = Record<TableName, {values(): Iterable<MergeableRecord>}>;
-
-function createMergeContext(local: LocalSnapshot, yieldToUi: () => Promise<void>): MergeContext {
-  return {
-    local,
-    merged: createRecordMaps(local.records),
-    importedIds: new Set(),
-    conflictingIds: new Set(),
-    replacedRows: new Map(),
-    originIdSets: [],
-    notices: [],
-    async forEachItem(items, processItem) {
-      for (const batch of splitIntoBatches(Array.from(items), ITEMS_PER_BATCH)) {
-        batch.forEach(processItem);
-        await yieldToUi();
-      }
-    },
-  };
-}
-
-async function collectIds(
-  context: MergeContext,
-  collections: RecordCollections,
-  ids: Set<string>,
-): Promise<Set<string>> {
-  for (const tableName of TABLE_NAMES) {
-    await context.forEachItem(collections[tableName].values(), ({id}) => ids.add(id));
-  }
-  return ids;
-}
-
-/** Looks for one thing that the database and the files with ids hold under different ids. */
-async function reconcileOrigins(
-  context: MergeContext,
-  sources: readonly ImportSource[],
-): Promise<void> {
-  for (const origin of [context.local.records, ...sources.map(source => source.recordsWithIds)]) {
-    const ids = await collectIds(context, origin, new Set());
-    if (ids.size > 0) {
-      context.originIdSets.push(ids);
+/** Returns the record ids of each of `collections`. */
+async function collectIdSets(
+  {forEachItem}: MergeContext,
+  collections: ReadonlyArray<RecordMaps | RecordSet>,
+): Promise<Array<Set<string>>> {
+  const idSets: Array<Set<string>> = [];
+  for (const collection of collections) {
+    const ids = new Set<string>();
+    for (const tableName of TABLE_NAMES) {
+      await forEachItem<MergeableRecord>(collection[tableName].values(), ({id}) => ids.add(id));
     }
+    idSets.push(ids);
   }
-  if (context.originIdSets.length > 1) {
-    await mergeByNaturalKey(context, await extractStoredRows(context));
-    await reportDuplicateAddresses(context);
-  }
+  return idSets;
 }
 
 /** Returns the settings of the newest backup among `sources`, with no PIN. */
@@ -79,30 +45,55 @@ function findBackupSettings(sources: readonly ImportSource[]): Settings | null {
   };
 }
 
-/** Decides the whole import of `sources`. It modifies neither `local` nor `sources`. */
+/**
+ * Decides the whole import of `sources`, and modifies neither `local` nor `sources`.
+ *
+ * A file holds exported records, which match by id, and derived records, which come from
+ * spreadsheet rows without ids and match by natural key (see ImportSource). The numbered stages
+ * apply both to `merged`, a copy of the local records.
+ */
 export async function buildMergePlan(
   local: LocalSnapshot,
   sources: readonly ImportSource[],
   yieldToUi: () => Promise<void>,
 ): Promise<MergePlan> {
-  const context = createMergeContext(local, yieldToUi);
-  for (const {recordsWithIds} of sources) {
-    await mergeById(context, recordsWithIds);
-  }
-  await reconcileOrigins(context, sources);
-  for (const {recordsWithoutIds} of sources) {
-    await collectIds(context, recordsWithoutIds, context.importedIds);
-    await mergeByNaturalKey(context, recordsWithoutIds);
-  }
-  await keepReferencedParents(context);
-  resolveOvitrapCodes(context, sources);
+  const merged = createRecordMaps(local.records);
+  const context: MergeContext = {local, merged, forEachItem: createYieldingLoop(yieldToUi)};
+  const exportedSets = sources.map(source => source.exportedRecords);
+  const derivedSets = sources.map(source => source.derivedRecords);
+  const phoneIdSets = await collectIdSets(context, [local.records, ...exportedSets]);
+  const hasSeveralPhones = phoneIdSets.filter(ids => ids.size > 0).length > 1;
 
+  // 1. Keep the later version of each exported record.
+  const conflictingIds = await mergeById(context, exportedSets);
+
+  // 2. Match the derived records of earlier imports again, because stage 1 may have added the
+  //    same property or visit under the id that it has on the agent's phone.
+  const replaceableSets = hasSeveralPhones ? [await extractReplaceableRecords(context)] : [];
+  const storedMatches = await mergeByNaturalKey(context, replaceableSets, phoneIdSets);
+  const addressNotices = hasSeveralPhones ? await findDuplicateAddresses(context) : [];
+
+  // 3. Add each derived record of the files, or fill in the record that it matches.
+  const fileMatches = await mergeByNaturalKey(context, derivedSets, phoneIdSets);
+
+  // 4. Restore the constraints: a live record has live parents, and ovitrap codes are unique.
+  const parentNotices = await keepReferencedParents(context);
+  const codeNotices = resolveOvitrapCodes(context, sources);
+
+  // 5. Compare `merged` with `local`, which gives the writes and the counts of the preview.
+  const summary = await summarizeMerge(context, {
+    exportedIdSets: phoneIdSets.slice(1),
+    conflictingIds,
+    storedMatches,
+    fileMatches,
+  });
   return {
-    ...(await summarizeMerge(context)),
+    ...summary,
+    notices: summary.notices.concat(addressNotices, parentNotices, codeNotices),
     bulletins: sources
       .flatMap(({bulletins = []}) => bulletins)
-      .filter(({workDayId}) => context.merged.workDays.has(workDayId)),
+      .filter(({workDayId}) => merged.workDays.has(workDayId)),
     settingsToRestore: local.settings ? null : findBackupSettings(sources),
-    mergedRecords: context.merged,
+    mergedRecords: merged,
   };
 }

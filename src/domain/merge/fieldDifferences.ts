@@ -29,8 +29,8 @@ export type FieldValue = string | number | null;
 export interface FieldDifference {
   fieldName: FieldName;
   recordValue: FieldValue;
-  rowValue: FieldValue;
-  /** Whether the merged record has `rowValue`. */
+  fileValue: FieldValue;
+  /** Whether the merged record has `fileValue`. */
   isApplied: boolean;
 }
 
@@ -76,7 +76,7 @@ function getVisitValues(visit: Visit): FieldValues {
   };
 }
 
-/** The values of each record that a spreadsheet row can state, apart from its natural key. */
+/** The values of each record that a spreadsheet can state, apart from its natural key. */
 const VALUE_GETTERS: {[Name in TableName]: (record: TableRecord<Name>) => FieldValues} = {
   properties: property => ({
     side: property.side,
@@ -94,20 +94,20 @@ const VALUE_GETTERS: {[Name in TableName]: (record: TableRecord<Name>) => FieldV
   }),
 };
 
-/** Lists the values that `row` states and `record` does not have. */
+/** Lists the values that `derived` states and `record` does not have. */
 export function findFieldDifferences<Name extends TableName>(
   tableName: Name,
-  versions: Record<'record' | 'row' | 'mergedRecord', TableRecord<Name>>,
+  versions: Record<'record' | 'derived' | 'filledRecord', TableRecord<Name>>,
 ): FieldDifference[] {
   const getValues = VALUE_GETTERS[tableName];
   const recordValues = getValues(versions.record);
-  const rowEntries = Object.entries(getValues(versions.row)) as Array<[FieldName, FieldValue]>;
-  return rowEntries
-    .filter(([fieldName, rowValue]) => rowValue !== null && rowValue !== recordValues[fieldName])
-    .map(([fieldName, rowValue]) => ({
+  const fileEntries = Object.entries(getValues(versions.derived)) as Array<[FieldName, FieldValue]>;
+  return fileEntries
+    .filter(([fieldName, fileValue]) => fileValue !== null && fileValue !== recordValues[fieldName])
+    .map(([fieldName, fileValue]) => ({
       fieldName,
       recordValue: recordValues[fieldName] ?? null,
-      rowValue,
-      isApplied: getValues(versions.mergedRecord)[fieldName] === rowValue,
+      fileValue,
+      isApplied: getValues(versions.filledRecord)[fieldName] === fileValue,
     }));
 }

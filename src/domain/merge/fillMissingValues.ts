@@ -6,13 +6,12 @@ import type {
   Visit,
   WorkDay,
 } from '../records';
-import {mergeLabResults, mergeRowLabResults} from './labResults';
-import {isUneditedRow} from './naturalKeys';
+import {mergeLabResults, mergeDerivedLabResults} from './labResults';
+import {isUneditedDerivedRecord} from './naturalKeys';
 import {isDeepEqual} from './recordComparison';
+import type {TableName, TableRecord} from './recordMaps';
 
-// Each function returns its first argument with the values that it lacks taken from `row`.
-
-/** Adds only 1 to `updatedAt`: the values then reach other phones, and any edit still wins. */
+/** Adds only 1 to `updatedAt`, so the result is later than `record` but earlier than any edit. */
 function applyValues<Item extends MergeableRecord>(record: Item, values: Partial<Item>): Item {
   const filledRecord = {...record, ...values};
   return isDeepEqual(record, filledRecord)
@@ -20,67 +19,86 @@ function applyValues<Item extends MergeableRecord>(record: Item, values: Partial
     : {...filledRecord, updatedAt: record.updatedAt + 1};
 }
 
-function selectLocation(record: RecordLocation, row: RecordLocation): RecordLocation {
-  const isMissing = record.latitude === null && row.latitude !== null;
-  const {latitude, longitude, gpsAccuracyM, isLowAccuracy} = isMissing ? row : record;
+function selectLocation(record: RecordLocation, derived: RecordLocation): RecordLocation {
+  const isMissing = record.latitude === null && derived.latitude !== null;
+  const {latitude, longitude, gpsAccuracyM, isLowAccuracy} = isMissing ? derived : record;
   return {latitude, longitude, gpsAccuracyM, isLowAccuracy};
 }
 
-export function fillProperty(property: Property, row: Property): Property {
+export function fillProperty(property: Property, derived: Property): Property {
   return applyValues(property, {
-    ...selectLocation(property, row),
-    side: property.side ?? row.side,
-    residentCount: property.residentCount ?? row.residentCount,
+    ...selectLocation(property, derived),
+    side: property.side ?? derived.side,
+    residentCount: property.residentCount ?? derived.residentCount,
   });
 }
 
-export function fillWorkDay(workDay: WorkDay, row: WorkDay): WorkDay {
-  return applyValues(workDay, {municipality: workDay.municipality || row.municipality});
+function fillWorkDay(workDay: WorkDay, derived: WorkDay): WorkDay {
+  return applyValues(workDay, {municipality: workDay.municipality || derived.municipality});
 }
 
-/** A lost trap's missing count is a value, so the count is filled only under the same status. */
-export function fillReading(reading: OvitrapReading, row: OvitrapReading): OvitrapReading {
+/** A null `eggCount` is deliberate under a status such as LOST, so the statuses must be equal. */
+function fillReading(reading: OvitrapReading, derived: OvitrapReading): OvitrapReading {
   return applyValues(reading, {
-    installedOn: reading.installedOn ?? row.installedOn,
-    eggCount: reading.eggCount ?? (reading.status === row.status ? row.eggCount : null),
+    installedOn: reading.installedOn ?? derived.installedOn,
+    eggCount: reading.eggCount ?? (reading.status === derived.status ? derived.eggCount : null),
   });
 }
 
 /**
- * On a visit that was saved in the form, an empty section is a value. Only a row from a file with
- * fewer columns lacks one. Samples and treatment are valid only with the counts that they came with.
+ * An empty section is deliberate on a visit that was saved in the form, so only an unedited derived
+ * visit is filled. `samples` and `treatment` are valid only with their own `depositCounts`.
  */
-function selectVisitDetails(visit: Visit, row: Visit): Partial<Visit> {
+function selectVisitDetails(visit: Visit, derived: Visit): Partial<Visit> {
   const canFill =
-    isUneditedRow(visit) &&
-    visit.pendingStatus === row.pendingStatus &&
-    (visit.depositCounts.length === 0 || isDeepEqual(visit.depositCounts, row.depositCounts));
+    isUneditedDerivedRecord(visit) &&
+    visit.pendingStatus === derived.pendingStatus &&
+    (visit.depositCounts.length === 0 || isDeepEqual(visit.depositCounts, derived.depositCounts));
   if (!canFill) {
     return {};
   }
   return {
-    depositCounts: row.depositCounts,
-    samples: visit.samples.length === 0 ? row.samples : visit.samples,
-    treatment: visit.treatment ?? row.treatment,
+    depositCounts: derived.depositCounts,
+    samples: visit.samples.length === 0 ? derived.samples : visit.samples,
+    treatment: visit.treatment ?? derived.treatment,
   };
 }
 
-/** Moves `editedRow` to the ids of `visit`, so that later versions of that visit still match. */
-function adoptEditedRow(visit: Visit, editedRow: Visit): Visit {
+/** Returns `derived` with the ids of `visit`, so that later versions of `visit` match it by id. */
+function replaceVisitContent(visit: Visit, derived: Visit): Visit {
   const sampleIdsByTube = new Map(visit.samples.map(({tubeStart, id}) => [tubeStart, id]));
-  const samples = editedRow.samples.map(sample => ({
+  const samples = derived.samples.map(sample => ({
     ...sample,
     id: sampleIdsByTube.get(sample.tubeStart) ?? sample.id,
   }));
-  return mergeLabResults({...editedRow, id: visit.id, samples}, visit);
+  return mergeLabResults({...derived, id: visit.id, samples}, visit);
 }
 
-/** A stored row that was edited after `visit` is the later version, and replaces it. */
-export function fillVisit(visit: Visit, row: Visit): Visit {
-  const location = selectLocation(visit, row);
-  if (row.updatedAt > visit.updatedAt) {
-    return adoptEditedRow(visit, {...row, ...location});
+/** `derived` is later than `visit` only when the user edited it after an earlier import. */
+function fillVisit(visit: Visit, derived: Visit): Visit {
+  const location = selectLocation(visit, derived);
+  if (derived.updatedAt > visit.updatedAt) {
+    return replaceVisitContent(visit, {...derived, ...location});
   }
-  const filledVisit = applyValues(visit, {...location, ...selectVisitDetails(visit, row)});
-  return mergeRowLabResults(filledVisit, row);
+  const filledVisit = applyValues(visit, {...location, ...selectVisitDetails(visit, derived)});
+  return mergeDerivedLabResults(filledVisit, derived);
+}
+
+const VALUE_FILLERS: {
+  [Name in TableName]: (record: TableRecord<Name>, derived: TableRecord<Name>) => TableRecord<Name>;
+} = {
+  properties: fillProperty,
+  workDays: fillWorkDay,
+  visits: fillVisit,
+  ovitraps: ovitrap => ovitrap,
+  ovitrapReadings: fillReading,
+};
+
+/** Returns `record` with the values that it lacks taken from `derived`. */
+export function fillMissingValues<Name extends TableName>(
+  tableName: Name,
+  record: TableRecord<Name>,
+  derived: TableRecord<Name>,
+): TableRecord<Name> {
+  return VALUE_FILLERS[tableName](record, derived);
 }

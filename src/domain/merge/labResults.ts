@@ -4,7 +4,7 @@ import {isDeepEqual} from './recordComparison';
 
 type CounterpartFinder = (sample: Sample, sampleIndex: number) => Sample | undefined;
 
-/** A result read from a row without ids has `resultUpdatedAt` 0, which is still later than none. */
+/** The result of a derived sample has `resultUpdatedAt` 0, which is later than null. */
 function takeLaterResult(sample: Sample, counterpart: Sample | undefined): Sample {
   if (!counterpart || (counterpart.resultUpdatedAt ?? -1) <= (sample.resultUpdatedAt ?? -1)) {
     return sample;
@@ -39,15 +39,15 @@ export function mergeLabResults(visit: Visit, otherVersion: Visit): Visit {
 }
 
 /**
- * Gives `visit` the results of `row`, a spreadsheet's copy of it that has one sample per tube.
- * A result that was entered in the app follows its tube. The spreadsheet itself tells how many
- * samples are positive but not which, so that count applies only to a visit with no result yet.
+ * Gives `visit` the results of `derived`, which has one sample per tube. A result that was entered
+ * in the app (`resultUpdatedAt` above 0) matches by tube. A spreadsheet states only the number of
+ * positive samples, so its results match by index, and only when `visit` has no result.
  */
-export function mergeRowLabResults(visit: Visit, row: Visit): Visit {
+export function mergeDerivedLabResults(visit: Visit, derived: Visit): Visit {
   const canApplyCount =
     visit.samples.every(sample => sample.resultUpdatedAt === null) &&
-    isDeepEqual(getTubeRange(visit.samples), getTubeRange(row.samples));
-  const enteredResults = row.samples.filter(({resultUpdatedAt}) => Boolean(resultUpdatedAt));
+    isDeepEqual(getTubeRange(visit.samples), getTubeRange(derived.samples));
+  const enteredResults = derived.samples.filter(({resultUpdatedAt}) => Boolean(resultUpdatedAt));
 
   return takeLaterResults(visit, (sample, sampleIndex) => {
     const tubeResults = enteredResults.filter(
@@ -56,7 +56,7 @@ export function mergeRowLabResults(visit: Visit, row: Visit): Visit {
     if (tubeResults.length > 0) {
       return tubeResults.find(({isPositive}) => isPositive) ?? tubeResults[0];
     }
-    const countedResult = row.samples[sampleIndex];
+    const countedResult = derived.samples[sampleIndex];
     return canApplyCount && countedResult?.resultUpdatedAt === 0 ? countedResult : undefined;
   });
 }

@@ -3,57 +3,70 @@ import {mergeLabResults} from './labResults';
 import type {MergeContext} from './MergeContext';
 import {isSuffixedCode} from './ovitrapCodes';
 import {hasSameContent} from './recordComparison';
-import type {TableName, TableRecord} from './recordMaps';
+import {TABLE_NAMES, type TableName, type TableRecord} from './recordMaps';
 
 interface VersionRules<Item> {
-  /** Returns `winner` with the parts of `loser` that merge on their own. */
-  combineVersions?(winner: Item, loser: Item): Item;
-  isEquivalent?(current: Item, incoming: Item): boolean;
+  /** Returns `later` with the parts of `earlier` that have their own timestamp. */
+  combineVersions?(later: Item, earlier: Item): Item;
+  /** Whether keeping `kept` loses nothing of `incoming`. */
+  isEquivalent?(kept: Item, incoming: Item): boolean;
 }
 
-const VISIT_RULES: VersionRules<Visit> = {
-  combineVersions: mergeLabResults,
-  isEquivalent: (current, incoming) => hasSameContent(current, mergeLabResults(incoming, current)),
+function isSameVisitIgnoringResults(kept: Visit, incoming: Visit): boolean {
+  return hasSameContent(kept, mergeLabResults(incoming, kept));
+}
+
+function isSameOvitrapIgnoringSuffix(kept: Ovitrap, incoming: Ovitrap): boolean {
+  const code = isSuffixedCode(kept.code, incoming.code) ? kept.code : incoming.code;
+  const renamedIncoming: Ovitrap = {...incoming, code};
+  return hasSameContent(kept, renamedIncoming);
+}
+
+const VERSION_RULES: {[Name in TableName]: VersionRules<TableRecord<Name>>} = {
+  properties: {},
+  workDays: {},
+  visits: {combineVersions: mergeLabResults, isEquivalent: isSameVisitIgnoringResults},
+  ovitraps: {isEquivalent: isSameOvitrapIgnoringSuffix},
+  ovitrapReadings: {},
 };
 
-const OVITRAP_RULES: VersionRules<Ovitrap> = {
-  isEquivalent: (current, incoming) => {
-    const code = isSuffixedCode(current.code, incoming.code) ? current.code : incoming.code;
-    const renamedIncoming: Ovitrap = {...incoming, code};
-    return hasSameContent(current, renamedIncoming);
-  },
-};
+/**
+ * Keeps the later version of each record, tombstones included. A tie keeps the current one.
+ * Returns the ids for which `recordSets` hold a different version that was not kept.
+ */
+export async function mergeById(
+  {merged, forEachItem}: MergeContext,
+  recordSets: readonly RecordSet[],
+): Promise<Set<string>> {
+  const conflictingIds = new Set<string>();
 
-function mergeTable<Name extends TableName>(
-  context: MergeContext,
-  tableName: Name,
-  incomingRecords: ReadonlyArray<TableRecord<Name>>,
-  rules: VersionRules<TableRecord<Name>> = {},
-): Promise<void> {
-  const {combineVersions = winner => winner, isEquivalent = hasSameContent} = rules;
-  const records: Map<string, TableRecord<Name>> = context.merged[tableName];
-  return context.forEachItem(incomingRecords, incoming => {
-    const current = records.get(incoming.id);
-    context.importedIds.add(incoming.id);
-    if (!current) {
-      records.set(incoming.id, incoming);
-    } else if (incoming.updatedAt > current.updatedAt) {
-      records.set(incoming.id, combineVersions(incoming, current));
-    } else {
-      const keptRecord = combineVersions(current, incoming);
-      records.set(incoming.id, keptRecord);
-      if (!isEquivalent(keptRecord, incoming)) {
-        context.conflictingIds.add(incoming.id);
+  function mergeTable<Name extends TableName>(
+    tableName: Name,
+    incomingRecords: ReadonlyArray<TableRecord<Name>>,
+  ): Promise<void> {
+    const rules: VersionRules<TableRecord<Name>> = VERSION_RULES[tableName];
+    const {combineVersions = later => later, isEquivalent = hasSameContent} = rules;
+    const records: Map<string, TableRecord<Name>> = merged[tableName];
+    return forEachItem(incomingRecords, incoming => {
+      const current = records.get(incoming.id);
+      if (!current) {
+        records.set(incoming.id, incoming);
+      } else if (incoming.updatedAt > current.updatedAt) {
+        records.set(incoming.id, combineVersions(incoming, current));
+      } else {
+        const kept = combineVersions(current, incoming);
+        records.set(incoming.id, kept);
+        if (!isEquivalent(kept, incoming)) {
+          conflictingIds.add(incoming.id);
+        }
       }
-    }
-  });
-}
+    });
+  }
 
-/** Keeps the later version of each record, tombstones included. A tie keeps the current one. */
-export async function mergeById(context: MergeContext, recordSet: RecordSet): Promise<void> {
-  await mergeTable(context, 'properties', recordSet.properties);
-  await mergeTable(context, 'workDays', recordSet.workDays);
-  await mergeTable(context, 'visits', recordSet.visits, VISIT_RULES);
-  await mergeTable(context, 'ovitraps', recordSet.ovitraps, OVITRAP_RULES);
-  await mergeTable(context, 'ovitrapReadings', recordSet.ovitrapReadings);
+  for (const recordSet of recordSets) {
+    for (const tableName of TABLE_NAMES) {
+      await mergeTable(tableName, recordSet[tableName]);
+    }
+  }
+  return conflictingIds;
 }

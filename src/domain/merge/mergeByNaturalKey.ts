@@ -1,179 +1,194 @@
 import {getRequired} from '../../shared/utils/collections';
+import {memoize} from '../../shared/utils/memoize';
 import {normalizeText} from '../../shared/utils/text';
 import {getAddressKey} from '../addresses';
 import {deriveReadingId} from '../ovitraps/readingId';
 import type {Ovitrap, OvitrapReading, Property, RecordSet, Visit, WorkDay} from '../records';
 import {getWorkDayKey} from '../work-days/workDayKey';
-import {findFieldDifferences} from './fieldDifferences';
-import {fillProperty, fillReading, fillVisit, fillWorkDay} from './fillMissingValues';
-import {matchRows} from './matchRows';
+import {findFieldDifferences, type FieldDifference} from './fieldDifferences';
+import {fillMissingValues} from './fillMissingValues';
+import {matchByNaturalKey, type MatchContext} from './matchByNaturalKey';
 import type {MergeContext} from './MergeContext';
 import {getVisitDayKey} from './naturalKeys';
 import {isLive} from './recordComparison';
 import type {TableName, TableRecord} from './recordMaps';
 
-const VALUE_FILLERS: {
-  [Name in TableName]: (record: TableRecord<Name>, row: TableRecord<Name>) => TableRecord<Name>;
-} = {
-  properties: fillProperty,
-  workDays: fillWorkDay,
-  visits: fillVisit,
-  ovitraps: ovitrap => ovitrap,
-  ovitrapReadings: fillReading,
-};
-
-/** Records that the row with `rowId` is now the record with `recordId`. */
-function redirectRow(
-  context: MergeContext,
-  tableName: TableName,
-  rowId: string,
-  recordId: string,
-): void {
-  if (context.importedIds.has(rowId)) {
-    context.importedIds.add(recordId);
-  }
-  const storedRow = context.local.records[tableName].get(rowId);
-  if (storedRow && rowId !== recordId) {
-    context.replacedRows.set(recordId, storedRow);
-  }
+/** The outcome of merging one derived record. */
+export interface KeyMatch {
+  tableName: TableName;
+  derivedId: string;
+  /** The id in `merged` of the matched record, or of the derived record when it was added. */
+  recordId: string;
+  outcome: 'ADDED' | 'MATCHED' | 'MATCHED_TOMBSTONE';
+  differences?: FieldDifference[];
 }
 
-/** Adds `row` as a new record, or fills `record` from it. A deleted record stays deleted. */
-function mergeRow<Name extends TableName>(
-  context: MergeContext,
-  tableName: Name,
-  row: TableRecord<Name>,
-  record: TableRecord<Name> | undefined,
-): void {
-  const records: Map<string, TableRecord<Name>> = context.merged[tableName];
-  if (!record) {
-    records.set(row.id, row);
-    return;
-  }
-  redirectRow(context, tableName, row.id, record.id);
-  if (!isLive(record)) {
-    context.conflictingIds.add(record.id);
-    return;
-  }
-  const mergedRecord = VALUE_FILLERS[tableName](record, row);
-  records.set(record.id, mergedRecord);
-  const differences = findFieldDifferences(tableName, {record, row, mergedRecord});
-  if (differences.length > 0) {
-    context.notices.push({kind: 'DIFFERENT_VALUES', tableName, recordId: record.id, differences});
-  }
-}
-
-async function mergePropertyRows(
-  context: MergeContext,
-  rows: readonly Property[],
-): Promise<Map<string, Property>> {
-  // An address that was registered by mistake and deleted can still come from a list.
-  const matches = await matchRows(context, rows, context.merged.properties, property =>
-    isLive(property) ? getAddressKey(property) : null,
-  );
-  await context.forEachItem(rows, row => mergeRow(context, 'properties', row, matches.get(row.id)));
-  return matches;
-}
-
-async function mergeWorkDayRows(
-  context: MergeContext,
-  rows: readonly WorkDay[],
-): Promise<Map<string, WorkDay>> {
-  const matches = await matchRows(context, rows, context.merged.workDays, getWorkDayKey);
-  await context.forEachItem(rows, row => {
-    const workDay = matches.get(row.id);
-    const municipality =
-      row.municipality || (workDay ?? context.local.settings)?.municipality || '';
-    mergeRow(context, 'workDays', {...row, municipality}, workDay);
-  });
-  return matches;
-}
-
-function createKeyCache<Item>(
-  records: ReadonlyMap<string, Item>,
-  getKey: (record: Item) => string,
-): (id: string) => string {
-  const keysById = new Map<string, string>();
-  return id => {
-    const key = keysById.get(id) ?? getKey(getRequired(records, id));
-    keysById.set(id, key);
-    return key;
-  };
-}
-
-/** The references of `rows` are ids in `context.merged`. */
-async function mergeVisitRows(context: MergeContext, rows: readonly Visit[]): Promise<void> {
-  const getCachedDayKey = createKeyCache(context.merged.workDays, getVisitDayKey);
-  const getCachedAddressKey = createKeyCache(context.merged.properties, getAddressKey);
-  const matches = await matchRows(
-    context,
-    rows,
-    context.merged.visits,
-    ({workDayId, propertyId, entryTime}) =>
-      `${getCachedDayKey(workDayId)}\n${getCachedAddressKey(propertyId)}\n${entryTime}`,
-  );
-  await context.forEachItem(rows, row => mergeRow(context, 'visits', row, matches.get(row.id)));
-}
-
-/** Removes each of `addedWorkDays` whose rows all matched the visits of another work day. */
-function removeEmptiedWorkDays(
+/** Adds `derived` when `record` is undefined, and otherwise fills a live `record` from it. */
+function mergeDerivedRecord<Name extends TableName>(
   {merged}: MergeContext,
-  addedWorkDays: readonly WorkDay[],
-  visitRows: readonly Visit[],
-): void {
-  const idsWithRows = new Set(visitRows.map(({workDayId}) => workDayId));
-  const idsWithVisits = new Set(Array.from(merged.visits.values(), ({workDayId}) => workDayId));
-  for (const {id} of addedWorkDays) {
-    if (idsWithRows.has(id) && !idsWithVisits.has(id)) {
-      merged.workDays.delete(id);
+  tableName: Name,
+  derived: TableRecord<Name>,
+  record: TableRecord<Name> | undefined,
+): KeyMatch {
+  const records: Map<string, TableRecord<Name>> = merged[tableName];
+  const derivedId = derived.id;
+  if (!record) {
+    records.set(derivedId, derived);
+    return {tableName, derivedId, recordId: derivedId, outcome: 'ADDED'};
+  }
+  if (!isLive(record)) {
+    return {tableName, derivedId, recordId: record.id, outcome: 'MATCHED_TOMBSTONE'};
+  }
+  const filledRecord = fillMissingValues(tableName, record, derived);
+  records.set(record.id, filledRecord);
+  const differences = findFieldDifferences(tableName, {record, derived, filledRecord});
+  return {tableName, derivedId, recordId: record.id, outcome: 'MATCHED', differences};
+}
+
+/** Returns the outcome for each of `derivedRecords`, by its id. */
+async function mergeTable<Item extends {id: string}>(
+  {forEachItem}: MergeContext,
+  derivedRecords: readonly Item[],
+  mergeRecord: (derived: Item) => KeyMatch,
+): Promise<Map<string, KeyMatch>> {
+  const keyMatches = new Map<string, KeyMatch>();
+  await forEachItem(derivedRecords, derived => keyMatches.set(derived.id, mergeRecord(derived)));
+  return keyMatches;
+}
+
+async function mergeProperties(
+  context: MatchContext,
+  properties: readonly Property[],
+): Promise<Map<string, KeyMatch>> {
+  // A tombstone has no key, so a list can add an address that was once registered and deleted.
+  const matches = await matchByNaturalKey(
+    context,
+    properties,
+    context.merged.properties,
+    property => (isLive(property) ? getAddressKey(property) : null),
+  );
+  return mergeTable(context, properties, derived =>
+    mergeDerivedRecord(context, 'properties', derived, matches.get(derived.id)),
+  );
+}
+
+async function mergeWorkDays(
+  context: MatchContext,
+  workDays: readonly WorkDay[],
+): Promise<Map<string, KeyMatch>> {
+  const {local, merged} = context;
+  const matches = await matchByNaturalKey(context, workDays, merged.workDays, getWorkDayKey);
+  return mergeTable(context, workDays, derived => {
+    const workDay = matches.get(derived.id);
+    const municipality = derived.municipality || (workDay ?? local.settings)?.municipality || '';
+    return mergeDerivedRecord(context, 'workDays', {...derived, municipality}, workDay);
+  });
+}
+
+/** The `propertyId` and `workDayId` of each of `visits` must be in `context.merged`. */
+async function mergeVisits(
+  context: MatchContext,
+  visits: readonly Visit[],
+): Promise<Map<string, KeyMatch>> {
+  const {merged} = context;
+  const getDayKey = memoize(id => getVisitDayKey(getRequired(merged.workDays, id)));
+  const getPropertyKey = memoize(id => getAddressKey(getRequired(merged.properties, id)));
+  const matches = await matchByNaturalKey(
+    context,
+    visits,
+    merged.visits,
+    ({workDayId, propertyId, entryTime}) =>
+      `${getDayKey(workDayId)}\n${getPropertyKey(propertyId)}\n${entryTime}`,
+  );
+  return mergeTable(context, visits, derived =>
+    mergeDerivedRecord(context, 'visits', derived, matches.get(derived.id)),
+  );
+}
+
+/** Removes each added work day whose `visits` all matched visits of another work day. */
+async function removeEmptiedWorkDays(
+  {merged, forEachItem}: MergeContext,
+  workDayMatches: ReadonlyMap<string, KeyMatch>,
+  visits: readonly Visit[],
+): Promise<void> {
+  const emptiedIds = new Set<string>();
+  await forEachItem(visits, ({workDayId}) => {
+    if (workDayMatches.get(workDayId)?.outcome === 'ADDED') {
+      emptiedIds.add(workDayId);
     }
+  });
+  if (emptiedIds.size > 0) {
+    await forEachItem(merged.visits.values(), ({workDayId}) => emptiedIds.delete(workDayId));
+    emptiedIds.forEach(id => merged.workDays.delete(id));
   }
 }
 
-/** The code comes before the id, because a spreadsheet names a trap by its present code. */
-async function mergeOvitrapRows(
+/** An equal code has priority over an equal id, because a spreadsheet states the current code. */
+function mergeOvitraps(
   context: MergeContext,
-  rows: readonly Ovitrap[],
-): Promise<Map<string, Ovitrap>> {
-  const {ovitraps} = context.merged;
-  // Local traps come first in the map. Reversing lets them win a code that a file also brings.
-  const liveOvitraps = [...ovitraps.values()].filter(isLive).reverse();
-  const ovitrapsByCode = new Map(liveOvitraps.map(trap => [normalizeText(trap.code), trap]));
-  const matches = new Map<string, Ovitrap>();
-  await context.forEachItem(rows, row => {
-    const ovitrap = ovitrapsByCode.get(normalizeText(row.code)) ?? ovitraps.get(row.id);
-    matches.set(row.id, ovitrap ?? row);
-    mergeRow(context, 'ovitraps', row, ovitrap);
+  ovitraps: readonly Ovitrap[],
+): Promise<Map<string, KeyMatch>> {
+  const mergedOvitraps = context.merged.ovitraps;
+  // Local ovitraps come first in `merged`, so in reverse order they overwrite an equal code.
+  const liveOvitraps = [...mergedOvitraps.values()].filter(isLive).reverse();
+  const ovitrapsByCode = new Map(
+    liveOvitraps.map(ovitrap => [normalizeText(ovitrap.code), ovitrap]),
+  );
+  return mergeTable(context, ovitraps, derived => {
+    const ovitrap =
+      ovitrapsByCode.get(normalizeText(derived.code)) ?? mergedOvitraps.get(derived.id);
+    return mergeDerivedRecord(context, 'ovitraps', derived, ovitrap);
   });
-  return matches;
 }
 
-/** A reading's id is derived from its trap and date, so that id is also its natural key. */
-function mergeReadingRow(context: MergeContext, row: OvitrapReading, ovitrapId: string): void {
-  const id = ovitrapId === row.ovitrapId ? row.id : deriveReadingId(ovitrapId, row.collectedOn);
-  const reading = context.merged.ovitrapReadings.get(id);
-  redirectRow(context, 'ovitrapReadings', row.id, id);
-  mergeRow(context, 'ovitrapReadings', {...row, id, ovitrapId}, reading);
+/** Every reading's id is derived from its ovitrap and date, so that id is also its natural key. */
+function mergeReadings(
+  context: MergeContext,
+  readings: readonly OvitrapReading[],
+  ovitrapMatches: ReadonlyMap<string, KeyMatch>,
+): Promise<Map<string, KeyMatch>> {
+  return mergeTable(context, readings, derived => {
+    const ovitrapId = getRequired(ovitrapMatches, derived.ovitrapId).recordId;
+    const isSameOvitrap = ovitrapId === derived.ovitrapId;
+    const id = isSameOvitrap ? derived.id : deriveReadingId(ovitrapId, derived.collectedOn);
+    const reading = context.merged.ovitrapReadings.get(id);
+    return {
+      ...mergeDerivedRecord(context, 'ovitrapReadings', {...derived, id, ovitrapId}, reading),
+      derivedId: derived.id,
+    };
+  });
 }
 
-/** Merges spreadsheet rows, parents first, so that dependents refer to the matched records. */
-export async function mergeByNaturalKey(context: MergeContext, rows: RecordSet): Promise<void> {
-  const properties = await mergePropertyRows(context, rows.properties);
-  const workDays = await mergeWorkDayRows(context, rows.workDays);
-  const visitRows: Visit[] = [];
-  await context.forEachItem(rows.visits, row =>
-    visitRows.push({
-      ...row,
-      propertyId: properties.get(row.propertyId)?.id ?? row.propertyId,
-      workDayId: workDays.get(row.workDayId)?.id ?? row.workDayId,
+/** Merges parents first, and points each dependent at the records that its parents matched. */
+async function mergeRecordSet(context: MatchContext, recordSet: RecordSet): Promise<KeyMatch[]> {
+  const propertyMatches = await mergeProperties(context, recordSet.properties);
+  const workDayMatches = await mergeWorkDays(context, recordSet.workDays);
+  const visits: Visit[] = [];
+  await context.forEachItem(recordSet.visits, visit =>
+    visits.push({
+      ...visit,
+      propertyId: propertyMatches.get(visit.propertyId)?.recordId ?? visit.propertyId,
+      workDayId: workDayMatches.get(visit.workDayId)?.recordId ?? visit.workDayId,
     }),
   );
-  await mergeVisitRows(context, visitRows);
-  const addedWorkDays = rows.workDays.filter(({id}) => !workDays.has(id));
-  removeEmptiedWorkDays(context, addedWorkDays, visitRows);
-
-  const ovitraps = await mergeOvitrapRows(context, rows.ovitraps);
-  await context.forEachItem(rows.ovitrapReadings, row =>
-    mergeReadingRow(context, row, getRequired(ovitraps, row.ovitrapId).id),
+  const visitMatches = await mergeVisits(context, visits);
+  await removeEmptiedWorkDays(context, workDayMatches, visits);
+  const ovitrapMatches = await mergeOvitraps(context, recordSet.ovitraps);
+  const readingMatches = await mergeReadings(context, recordSet.ovitrapReadings, ovitrapMatches);
+  return [propertyMatches, workDayMatches, visitMatches, ovitrapMatches, readingMatches].flatMap(
+    keyMatches => Array.from(keyMatches.values()),
   );
+}
+
+/** Merges each set of derived records into `context.merged`, and returns each record's outcome. */
+export async function mergeByNaturalKey(
+  context: MergeContext,
+  recordSets: readonly RecordSet[],
+  phoneIdSets: MatchContext['phoneIdSets'],
+): Promise<KeyMatch[]> {
+  let keyMatches: KeyMatch[] = [];
+  for (const recordSet of recordSets) {
+    keyMatches = keyMatches.concat(await mergeRecordSet({...context, phoneIdSets}, recordSet));
+  }
+  return keyMatches;
 }

@@ -8,7 +8,7 @@ import {getWorkDayKey, type WorkDayIdentity} from '../work-days/workDayKey';
 
 const UUID_VERSION_INDEX = 14;
 
-/** A row starts at `updatedAt` 0, and each import that fills one of its values adds 1. */
+/** A derived record starts at `updatedAt` 0, and each import that fills in a value adds 1. */
 export const MAX_UNEDITED_UPDATED_AT = 1_000;
 
 /**
@@ -43,7 +43,7 @@ export function deriveWorkDayId(workDay: WorkDayIdentity): string {
 
 /**
  * Returns the work day's part of the key by which visits match. It has no neighbourhood, because a
- * row states the neighbourhood of its property, which can differ from that of its work day.
+ * spreadsheet states the neighbourhood of the property, which can differ from that of the work day.
  */
 export function getVisitDayKey(workDay: WorkDayIdentity): string {
   return getWorkDayKey({...workDay, neighbourhood: ''});
@@ -69,7 +69,7 @@ export function isDerivedId(id: string): boolean {
   return id[UUID_VERSION_INDEX] === '5';
 }
 
-/** Whether `record` came from a row without ids and has not been edited on any phone since. */
-export function isUneditedRow(record: MergeableRecord): boolean {
+/** Whether `record` was derived from a spreadsheet row, and no user has edited it since. */
+export function isUneditedDerivedRecord(record: MergeableRecord): boolean {
   return record.updatedAt <= MAX_UNEDITED_UPDATED_AT && isDerivedId(record.id);
 }

@@ -3,9 +3,10 @@ import {normalizeText} from '../../shared/utils/text';
 import type {Ovitrap} from '../records';
 import type {ImportSource} from './ImportSource';
 import type {MergeContext} from './MergeContext';
+import type {MergeNotice} from './MergePlan';
 import {isLive} from './recordComparison';
 
-/** The code and the name each take at most this, which leaves room for a counter. */
+/** The maximum length of the code and of the agent's name, which leaves room for a counter. */
 const MAX_PART_LENGTH = MAX_TEXT_LENGTH / 2 - 10;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
@@ -30,50 +31,56 @@ function findFreeCode(code: string, agentName: string, usedCodeKeys: Set<string>
 
 function indexAgentNames(sources: readonly ImportSource[]): Map<string, string | null> {
   return new Map(
-    sources.flatMap(({recordsWithIds, agentName}) =>
-      recordsWithIds.ovitraps.map(({id}) => [id, agentName] as const),
+    sources.flatMap(({exportedRecords, agentName}) =>
+      exportedRecords.ovitraps.map(({id}) => [id, agentName] as const),
     ),
   );
 }
 
-/** Makes the codes of live ovitraps unique. The trap that has a code on this phone keeps it. */
-export function resolveOvitrapCodes(context: MergeContext, sources: readonly ImportSource[]): void {
-  const localOvitraps = context.local.records.ovitraps;
-  const agentNamesById = indexAgentNames(sources);
-  const usedCodeKeys = new Set<string>();
-
-  function reserveCode(code: string): boolean {
-    const codeKey = normalizeText(code);
-    const isFree = !usedCodeKeys.has(codeKey);
-    usedCodeKeys.add(codeKey);
-    return isFree;
-  }
+/**
+ * Makes the codes of live ovitraps unique, and returns a notice for each new suffix. An ovitrap
+ * that already has a code on this phone keeps it.
+ */
+export function resolveOvitrapCodes(
+  {local, merged}: MergeContext,
+  sources: readonly ImportSource[],
+): MergeNotice[] {
+  const localOvitraps = local.records.ovitraps;
 
   function hasLocalCode({id, code}: Ovitrap): boolean {
     const localOvitrap = localOvitraps.get(id);
-    return isLive(localOvitrap) && normalizeText(localOvitrap!.code) === normalizeText(code);
+    return (
+      localOvitrap?.deletedAt === null && normalizeText(localOvitrap.code) === normalizeText(code)
+    );
   }
 
-  const ovitraps = [...context.merged.ovitraps.values()].filter(isLive);
-  const collidingOvitraps = [
+  const ovitraps = [...merged.ovitraps.values()].filter(isLive);
+  const ovitrapsByPriority = [
     ...ovitraps.filter(hasLocalCode),
     ...ovitraps.filter(ovitrap => !hasLocalCode(ovitrap)),
-  ].filter(({code}) => !reserveCode(code));
+  ];
+  const usedCodeKeys = new Set<string>();
+  const collidingOvitraps: Ovitrap[] = [];
+  for (const ovitrap of ovitrapsByPriority) {
+    const codeKey = normalizeText(ovitrap.code);
+    if (usedCodeKeys.has(codeKey)) {
+      collidingOvitraps.push(ovitrap);
+    }
+    usedCodeKeys.add(codeKey);
+  }
 
+  const agentNamesById = indexAgentNames(sources);
+  const notices: MergeNotice[] = [];
   for (const ovitrap of collidingOvitraps) {
     const {id, code: originalCode} = ovitrap;
-    // A suffix from an earlier import stays, whoever sends the trap this time.
+    // The suffix of an earlier import stays, even when another agent's file holds the ovitrap now.
     let code = localOvitraps.get(id)?.code ?? originalCode;
-    if (!isSuffixedCode(code, originalCode) || !reserveCode(code)) {
+    if (!isSuffixedCode(code, originalCode) || usedCodeKeys.has(normalizeText(code))) {
       code = findFreeCode(originalCode, agentNamesById.get(id) ?? '', usedCodeKeys);
-      reserveCode(code);
-      context.notices.push({
-        kind: 'RENAMED_CODE',
-        tableName: 'ovitraps',
-        recordId: id,
-        originalCode,
-      });
+      notices.push({kind: 'RENAMED_CODE', tableName: 'ovitraps', recordId: id, originalCode});
     }
-    context.merged.ovitraps.set(id, {...ovitrap, code});
+    usedCodeKeys.add(normalizeText(code));
+    merged.ovitraps.set(id, {...ovitrap, code});
   }
+  return notices;
 }

@@ -135,14 +135,14 @@ export async function readBackup(
     agentName: settings.agentName,
     municipality: settings.municipality,
     datedAt: exportedAt,
-    recordsWithIds: {
+    exportedRecords: {
       properties: Array.from(properties.values()),
       workDays: Array.from(workDays.values()),
       visits: Array.from(visits.values()),
       ovitraps: Array.from(ovitraps.values()),
       ovitrapReadings: Array.from(readings.values()),
     },
-    recordsWithoutIds: createEmptyRecordSet(),
+    derivedRecords: createEmptyRecordSet(),
     ignoredColumns: [],
     invalidRows: [],
     settings,

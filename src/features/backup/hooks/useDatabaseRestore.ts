@@ -40,7 +40,7 @@ export function useDatabaseRestore(onReplaced: () => void): DatabaseRestore {
   }
 
   function confirmRestore(backup: ImportSource): Promise<boolean> {
-    const count = backup.recordsWithIds.visits.filter(isLive).length;
+    const count = backup.exportedRecords.visits.filter(isLive).length;
     const summary = `${t('terms.visitCount', {count})}\n${describeSource(backup, t, language)}`;
     return requestConfirmation({
       icon: 'archive-outline',

@@ -17,7 +17,6 @@ export function SourceWarnings({source}: SourceWarningsProps): ReactElement {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {datedAt, ignoredColumns, invalidRows} = source;
-  const invalidLineCount = new Set(invalidRows.map(({lineNumber}) => lineNumber)).size;
 
   function describeInvalidRow({lineNumber, columnName, cause}: InvalidRow): DetailText {
     return {
@@ -28,11 +27,11 @@ export function SourceWarnings({source}: SourceWarningsProps): ReactElement {
 
   return (
     <>
-      {invalidLineCount > 0 && (
+      {invalidRows.length > 0 && (
         <DetailListBanner
           icon="alert-circle"
           tone="danger"
-          message={t('fileImport.invalidRows.message', {count: invalidLineCount})}
+          message={t('fileImport.invalidRows.message', {count: invalidRows.length})}
           listTitle={t('fileImport.invalidRows.title')}
           items={invalidRows}
           describeItem={describeInvalidRow}

@@ -82,11 +82,11 @@ function formatValue(fieldName: FieldName, value: FieldValue, {t, language}: Loc
 }
 
 function describeDifference(difference: FieldDifference, locale: Locale): string {
-  const {fieldName, recordValue, rowValue, isApplied} = difference;
+  const {fieldName, recordValue, fileValue, isApplied} = difference;
   return locale.t(isApplied ? 'fileImport.differences.applied' : 'fileImport.differences.ignored', {
     field: locale.t(`fileImport.fields.${fieldName}`),
     recordValue: formatValue(fieldName, recordValue, locale),
-    rowValue: formatValue(fieldName, rowValue, locale),
+    fileValue: formatValue(fieldName, fileValue, locale),
   });
 }
 

@@ -14,6 +14,7 @@ import {
   hasLarvicideApplied,
   isVisitPending,
 } from '../../../domain/visits/visitMeasures';
+import {memoize} from '../../../shared/utils/memoize';
 import {
   ACTIVITY,
   PENDING_STATUS,
@@ -30,7 +31,6 @@ import {
   PRODUCT_QUANTITY,
 } from '../cells/numberCells';
 import {OPTIONAL_TEXT, REQUIRED_TEXT} from '../cells/textCells';
-import {memoize} from '../memoize';
 import {defineColumn, getHeaders, type Column} from './Column';
 import {defineCoordinateColumns} from './coordinateColumns';
 import {ADDRESS_COLUMNS, PROPERTY_COLUMNS} from './propertyColumns';

@@ -81,7 +81,7 @@ function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
       rowsById.set(id, firstRow ? combineRows(firstRow, listRow) : listRow);
     },
     getContent: () => ({
-      recordsWithoutIds: {
+      derivedRecords: {
         ...createEmptyRecordSet(),
         properties: Array.from(rowsById.values(), row => row.property),
       },

@@ -6,13 +6,13 @@ import {
   resolveEggCount,
 } from '../../../domain/ovitraps/readingRules';
 import {createEmptyRecordSet, type Ovitrap, type OvitrapReading} from '../../../domain/records';
+import {memoize} from '../../../shared/utils/memoize';
 import {createRowMessage} from '../cells/cellErrors';
 import {
   CONTA_OVOS_COLUMNS as COLUMNS,
   READING_COLUMNS,
   type ReadingRow,
 } from '../columns/readingColumns';
-import {memoize} from '../memoize';
 import type {RowCollector, TableFormat} from '../table/TableFormat';
 import {RowError, type TableRow} from '../table/TableRow';
 import {readCoordinates} from './readAddress';
@@ -76,7 +76,7 @@ function createReadingCollector(): RowCollector {
       }
     },
     getContent: () => ({
-      recordsWithoutIds: {
+      derivedRecords: {
         ...createEmptyRecordSet(),
         ovitraps: Array.from(latestRowsByOvitrapId.values(), row => row.ovitrap),
         ovitrapReadings: Array.from(rowsByReadingId.values(), row => row.reading),

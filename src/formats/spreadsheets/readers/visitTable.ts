@@ -1,5 +1,5 @@
 import type {Timestamp} from '../../../domain/dates';
-import {isUneditedRow} from '../../../domain/merge/naturalKeys';
+import {isUneditedDerivedRecord} from '../../../domain/merge/naturalKeys';
 import type {RecordSet} from '../../../domain/records';
 import {normalizeText} from '../../../shared/utils/text';
 import type {ImportColumn} from '../columns/Column';
@@ -18,8 +18,8 @@ import {
   MERGE_COLUMNS,
 } from '../merge-data/visitCsvColumns';
 import type {RowCollector, TableFormat} from '../table/TableFormat';
-import {createCollectorWithIds} from './visitRowsWithIds';
-import {createCollectorWithoutIds} from './visitRowsWithoutIds';
+import {createExportedVisitCollector} from './exportedVisitCollector';
+import {createDerivedVisitCollector} from './derivedVisitCollector';
 
 const ALL_COLUMNS = [...LOSSLESS_VISIT_COLUMNS, DELETED_VISITS_COLUMN];
 
@@ -49,28 +49,30 @@ function findCommonText(texts: readonly string[]): string | null {
 }
 
 function findLatestChange({properties, workDays, visits}: RecordSet): Timestamp | null {
-  const records = [...properties, ...workDays, ...visits].filter(record => !isUneditedRow(record));
+  const records = [...properties, ...workDays, ...visits].filter(
+    record => !isUneditedDerivedRecord(record),
+  );
   return records.reduce((latest, record) => Math.max(latest, record.updatedAt), 0) || null;
 }
 
 function createVisitCollector(): RowCollector {
-  const collectorWithIds = createCollectorWithIds();
-  const collectorWithoutIds = createCollectorWithoutIds();
+  const exportedCollector = createExportedVisitCollector();
+  const derivedCollector = createDerivedVisitCollector();
   return {
     addRow(row) {
       const hasMergeData = row.getText(MERGE_COLUMNS.visitData) !== '';
-      (hasMergeData ? collectorWithIds : collectorWithoutIds).addRow(row);
+      (hasMergeData ? exportedCollector : derivedCollector).addRow(row);
     },
     getContent() {
-      const recordsWithIds = collectorWithIds.getRecords();
-      const recordsWithoutIds = collectorWithoutIds.getRecords();
-      const workDays = [...recordsWithIds.workDays, ...recordsWithoutIds.workDays];
+      const exportedRecords = exportedCollector.getRecords();
+      const derivedRecords = derivedCollector.getRecords();
+      const workDays = [...exportedRecords.workDays, ...derivedRecords.workDays];
       return {
         agentName: findCommonText(workDays.map(workDay => workDay.agentName)),
         municipality: findCommonText(workDays.map(workDay => workDay.municipality)),
-        datedAt: findLatestChange(recordsWithIds),
-        recordsWithIds,
-        recordsWithoutIds,
+        datedAt: findLatestChange(exportedRecords),
+        exportedRecords,
+        derivedRecords,
       };
     },
   };

@@ -1,7 +1,7 @@
 import type {Message} from '../../../i18n/messages';
+import {memoize} from '../../../shared/utils/memoize';
 import {detectDateOrder} from '../cells/dateCells';
 import {createFileError} from '../fileErrors';
-import {memoize} from '../memoize';
 import {getColumnName, type TableHeader} from './findHeader';
 import type {TableRow} from './TableRow';
 

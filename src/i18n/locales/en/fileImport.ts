@@ -115,8 +115,8 @@ export const fileImport = {
   },
   originalCode: 'Code in the file: {{code}}',
   differences: {
-    applied: '{{field}}: becomes {{rowValue}}',
-    ignored: '{{field}}: stays {{recordValue}} (spreadsheet: {{rowValue}})',
+    applied: '{{field}}: becomes {{fileValue}}',
+    ignored: '{{field}}: stays {{recordValue}} (spreadsheet: {{fileValue}})',
     blank: 'blank',
   },
   fields: {

@@ -120,8 +120,8 @@ export const fileImport: Translations['fileImport'] = {
   },
   originalCode: 'Código no arquivo: {{code}}',
   differences: {
-    applied: '{{field}}: passa a {{rowValue}}',
-    ignored: '{{field}}: continua {{recordValue}} (planilha: {{rowValue}})',
+    applied: '{{field}}: passa a {{fileValue}}',
+    ignored: '{{field}}: continua {{recordValue}} (planilha: {{fileValue}})',
     blank: 'em branco',
   },
   fields: {

@@ -7,7 +7,7 @@ import {LOSSLESS_VISIT_COLUMNS, MERGE_COLUMNS} from '../merge-data/visitCsvColum
 import {RowError} from '../table/TableRow';
 import {createMergeRowReader} from './readMergeRow';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
-import type {VisitRowCollector} from './visitRowsWithoutIds';
+import type {VisitRowCollector} from './derivedVisitCollector';
 
 interface RecordIndex<Item> {
   /** Throws RowError when an earlier row has other values for the same version of the record. */
@@ -44,7 +44,7 @@ function createRecordIndex<Name extends keyof VisitRow>(
 }
 
 /** Collects rows with merge data, whose records have their own ids and timestamps. */
-export function createCollectorWithIds(): VisitRowCollector {
+export function createExportedVisitCollector(): VisitRowCollector {
   const readMergeRow = createMergeRowReader();
   const visits = createRecordIndex('visit', LOSSLESS_VISIT_COLUMNS);
   const properties = createRecordIndex('property', [

@@ -1,4 +1,4 @@
-/** Caches the results of a pure function. Spreadsheet columns repeat a few values many times. */
+/** Caches the results of `compute`, which must be a pure function. */
 export function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
   const cache = new Map<string, Value>();
   return key => {

@@ -129,7 +129,7 @@ function getTubeKey(workDay: WorkDay, sample: Sample): string {
 }
 
 /** Collects rows without merge data. Rows with equal natural keys are one record. */
-export function createCollectorWithoutIds(): VisitRowCollector {
+export function createDerivedVisitCollector(): VisitRowCollector {
   const readCachedWorkDay = createWorkDayReader();
   const readProperty = createPropertyReader();
   const rowsByVisitId = new Map<string, NumberedRow<VisitRow>>();

@@ -76,18 +76,32 @@ describe('a listed property and a registered one with the same address', () => {
   it('stay apart when one phone holds both', async () => {
     const list = buildPropertyListSource([{number: 's/n'}]);
     const database = await openDatabaseWithRows(list);
-    const properties = [...list.recordsWithoutIds.properties, buildProperty({number: 's/n'})];
+    const properties = [...list.derivedRecords.properties, buildProperty({number: 's/n'})];
 
     await importSources(database, buildSource({properties}));
 
     expect(await countLiveRecords(database)).toMatchObject({properties: 2});
   });
 
+  it('pair in the order of the list when the address is s/n', async () => {
+    const rows = [1, 2, 3, 4].map(residentCount => ({number: 's/n', residentCount}));
+    const database = await openDatabaseWithRows(buildPropertyListSource(rows));
+    const properties = [1, 2, 3, 4].map(createdAt =>
+      buildProperty({number: 's/n', residentCount: null, createdAt}),
+    );
+
+    const plan = await importSources(database, buildSource({properties}));
+
+    expect(plan.recordsToWrite.properties.map(({residentCount}) => residentCount)).toEqual([
+      1, 2, 3, 4,
+    ]);
+  });
+
   it('are listed as a repeated address once each has been visited', async () => {
     const list = buildPropertyListSource([{}]);
     const database = await openDatabaseWithRows(list);
     const workDay = buildWorkDay({agentName: 'Carla Reis'});
-    const propertyId = list.recordsWithoutIds.properties[0].id;
+    const propertyId = list.derivedRecords.properties[0].id;
     const visits = [buildVisit({propertyId, workDayId: workDay.id})];
     await upsertRecordSet(database, {workDays: [workDay], visits});
 
