@@ -47,8 +47,8 @@ async function importDataset(database: Database) {
     datedAt: null,
     ignoredColumns: [],
     invalidRows: [],
-    recordsWithIds: generateDataset('agent', 1, Date.now()),
-    recordsWithoutIds: createEmptyRecordSet(),
+    exportedRecords: generateDataset('agent', 1, Date.now()),
+    derivedRecords: createEmptyRecordSet(),
   };
   // A small cache makes SQLite write uncommitted pages to disk, as a much larger import does.
   await sql`pragma cache_size = 50`.execute(database);

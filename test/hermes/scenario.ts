@@ -129,11 +129,11 @@ export async function runScenario() {
   }));
   return {
     records,
-    typedCsvRecords: (await readCsv(TYPED_CSV)).recordsWithoutIds,
-    exportedCsvRecords: (await readCsv(exportCsv(rows))).recordsWithIds,
-    backupRecords: (await readBackup(await exportBackup(records))).recordsWithIds,
+    typedCsvRecords: (await readCsv(TYPED_CSV)).derivedRecords,
+    exportedCsvRecords: (await readCsv(exportCsv(rows))).exportedRecords,
+    backupRecords: (await readBackup(await exportBackup(records))).exportedRecords,
     xlsxBase64: fromByteArray(await exportXlsx(rows.slice(0, 100))),
-    xlsxProperties: (await importPropertyXlsx()).recordsWithoutIds.properties,
+    xlsxProperties: (await importPropertyXlsx()).derivedRecords.properties,
     forms: buildForms(records, rows),
   };
 }

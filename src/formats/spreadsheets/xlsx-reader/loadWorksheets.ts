@@ -1,12 +1,12 @@
-import type {WorkbookModel, Worksheet, WorksheetModel} from 'exceljs';
+import type {WorkbookModel, Worksheet} from 'exceljs';
 import {BYTES_PER_MEGABYTE} from '../../../config/limits';
 import {UserFacingError} from '../../../shared/utils/errors';
 import {createFileError} from '../fileErrors';
 import {loadExcelJs} from '../loadExcelJs';
 import {getUncompressedSize} from './getUncompressedSize';
 
-/** The types of exceljs omit these fields. */
-interface ParsedWorksheet extends WorksheetModel {
+/** An item of WorkbookModel's `worksheets`, which exceljs wrongly types as Worksheet. */
+interface ParsedWorksheet {
   rows?: unknown[];
   mergeCells?: string[] | null;
 }
@@ -25,17 +25,15 @@ async function parseModel(bytes: Uint8Array): Promise<WorkbookModel> {
   return workbook.model;
 }
 
-/** Keeps the first column of each merged range that spans several existing rows. */
-function keepVerticalMerges(worksheet: ParsedWorksheet): ParsedWorksheet {
-  const {rows = [], mergeCells} = worksheet;
-  const verticalRanges = mergeCells?.flatMap(range => {
+/** Returns the first column of each merged range that spans several existing rows. */
+function listVerticalMerges({rows = [], mergeCells}: ParsedWorksheet): string[] {
+  return (mergeCells ?? []).flatMap(range => {
     const [, column, firstRow, lastRow] = RANGE_PATTERN.exec(range) ?? [];
     const rowCount = Number(lastRow) - Number(firstRow) + 1;
     return rowCount > 1 && rowCount <= rows.length
       ? `${column}${firstRow}:${column}${lastRow}`
       : [];
   });
-  return {...worksheet, mergeCells: verticalRanges};
 }
 
 /** Rejects with a UserFacingError when `bytes` is not a workbook, or is too large for a phone. */
@@ -45,14 +43,13 @@ export async function loadWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
       throw createFileError('workbookTooLarge');
     }
     const model = await parseModel(bytes);
-    const workbook = new (loadExcelJs().Workbook)();
     // exceljs creates an object for each cell of a validated, named or merged range, and a range
     // of whole columns has millions.
-    workbook.model = {
-      ...model,
-      definedNames: [],
-      worksheets: model.worksheets.map(keepVerticalMerges),
-    };
+    for (const worksheet of model.worksheets as unknown as ParsedWorksheet[]) {
+      worksheet.mergeCells = listVerticalMerges(worksheet);
+    }
+    const workbook = new (loadExcelJs().Workbook)();
+    workbook.model = {...model, definedNames: []};
     return workbook.worksheets;
   } catch (error) {
     throw error instanceof UserFacingError ? error : createFileError('unreadableWorkbook');
