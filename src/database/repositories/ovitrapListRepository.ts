@@ -65,10 +65,10 @@ function toSummary(row: SummaryRow): OvitrapSummary {
 /** Matches the active ovitraps that have no reading in the epidemiological week of `date`. */
 function matchUnreadOvitraps(date: LocalDate): RawBuilder<boolean> {
   const {startDate, endDate} = getEpidemiologicalWeek(date);
-  return sql<boolean>`deletedAt is null and isActive and not exists (
-    select 1 from ovitrapReadings
-    where ovitrapId = ovitraps.id and deletedAt is null
-      and collectedOn between ${startDate} and ${endDate}
+  // A correlated subquery would decrypt the index pages of every week, not of this one alone.
+  return sql<boolean>`ovitraps.deletedAt is null and ovitraps.isActive and ovitraps.id not in (
+    select ovitrapId from ovitrapReadings
+    where deletedAt is null and collectedOn between ${startDate} and ${endDate}
   )`;
 }
 

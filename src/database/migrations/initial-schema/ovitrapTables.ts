@@ -25,5 +25,5 @@ export const OVITRAP_STATEMENTS = [
   `create index ovitrapReadingsByOvitrap
     on ovitrapReadings (ovitrapId, deletedAt, collectedOn, eggCount, status)`,
   `create index ovitrapReadingsByDate
-    on ovitrapReadings (collectedOn, eggCount) where deletedAt is null`,
+    on ovitrapReadings (collectedOn, ovitrapId, eggCount) where deletedAt is null`,
 ];
