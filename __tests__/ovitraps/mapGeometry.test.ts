@@ -50,7 +50,15 @@ describe('the map camera', () => {
 
     const projectPoint = createProjection(fitCamera(points, SIZE, 50));
 
-    expect(points.map(point => Math.round(projectPoint(point).y))).toEqual([-114, 148]);
+    expect(points.map(point => Math.round(projectPoint(point).y))).toEqual([-124, 134]);
+  });
+
+  it('frames the points to the left of the zoom buttons', () => {
+    const points = [buildPoint('west', 1, 0, -0.1), buildPoint('east', 1, 0, 0.1)];
+
+    const projectPoint = createProjection(fitCamera(points, SIZE));
+
+    expect(points.map(point => Math.round(projectPoint(point).x))).toEqual([-154, 92]);
   });
 
   it('takes one mistyped coordinate among a city for an outlier', () => {
@@ -102,10 +110,20 @@ describe('the map layers', () => {
     expect(listIds(computeMapLayers(points, CAMERA, SIZE, null).halos)).toEqual(['low', 'high']);
   });
 
-  it('tints points that coincide by their median count', () => {
+  it('tints points that coincide by the highest count', () => {
     const points = [buildPoint('A', 300), buildPoint('B', 12), buildPoint('C', 3)];
 
-    expect(listIds(computeMapLayers(points, CAMERA, SIZE, null).halos)).toEqual(['B']);
+    expect(listIds(computeMapLayers(points, CAMERA, SIZE, null).halos)).toEqual(['A']);
+  });
+
+  it('draws no halo of a lower band over a high count that has no halo of its own', () => {
+    const points = [
+      buildPoint('highest', 300),
+      buildPoint('high', 200, 0.0008),
+      buildPoint('low', 3, 0.0009),
+    ];
+
+    expect(listIds(computeMapLayers(points, CAMERA, SIZE, null).halos)).toEqual(['highest']);
   });
 
   it('labels the highest count of points that coincide', () => {

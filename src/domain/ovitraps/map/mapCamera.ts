@@ -24,9 +24,12 @@ const MAX_METRES_PER_PIXEL = 100_000;
 const MIN_FITTED_METRES_PER_PIXEL = 1.5;
 /** A degree of longitude has no length at the poles. */
 const MAX_LATITUDE = 85;
-const FIT_MARGIN = 36;
-/** Keeps the lowest marker clear of the scale bar. */
-const BOTTOM_INSET = 16;
+/** Exceeds the radius of a selected marker. */
+const FIT_MARGIN = 26;
+/** The pixels that the scale bar covers. */
+const BOTTOM_INSET = 40;
+/** The pixels that the zoom buttons cover. */
+const RIGHT_INSET = 62;
 /** The share of points at each end of an axis that can be outliers. Under 50 points, that is none. */
 const OUTLIER_FRACTION = 0.02;
 const MAX_SCALE_BAR_LENGTH = 140;
@@ -98,20 +101,20 @@ export function excludeOutliers(points: readonly Coordinates[]): Coordinates[] {
   );
 }
 
-/** Frames `points`, which must not be empty, below the `topInset` pixels that a notice covers. */
+/** Frames `points`, which must not be empty, clear of the controls and of a notice of `topInset` pixels. */
 export function fitCamera(points: readonly Coordinates[], size: MapSize, topInset = 0): MapCamera {
   const latitudes = getExtent(points.map(point => point.latitude));
   const longitudes = getExtent(points.map(point => point.longitude));
-  const width = Math.max(FIT_MARGIN, size.width - 2 * FIT_MARGIN);
+  const widthM = longitudes.span * getMetresPerLongitudeDegree(latitudes.center);
+  const heightM = latitudes.span * METRES_PER_LATITUDE_DEGREE;
+  const width = Math.max(FIT_MARGIN, size.width - 2 * FIT_MARGIN - RIGHT_INSET);
   const height = Math.max(FIT_MARGIN, size.height - 2 * FIT_MARGIN - topInset - BOTTOM_INSET);
-  const metresPerPixel = Math.max(
-    MIN_FITTED_METRES_PER_PIXEL,
-    (longitudes.span * getMetresPerLongitudeDegree(latitudes.center)) / width,
-    (latitudes.span * METRES_PER_LATITUDE_DEGREE) / height,
-  );
+  const metresPerPixel = Math.max(MIN_FITTED_METRES_PER_PIXEL, widthM / width, heightM / height);
+  // The points move left of the centre only as far as the zoom buttons require.
+  const unusedWidth = width - widthM / metresPerPixel;
   return moveCamera(
     {latitude: latitudes.center, longitude: longitudes.center, metresPerPixel},
-    {x: 0, y: (BOTTOM_INSET - topInset) / 2},
+    {x: Math.max(0, RIGHT_INSET - unusedWidth) / 2, y: (BOTTOM_INSET - topInset) / 2},
   );
 }
 

@@ -1,5 +1,6 @@
 import {groupBy} from '../../../shared/utils/collections';
 import type {Coordinates} from '../../records';
+import {getEggBand} from '../eggBands';
 import {
   clampValue,
   createProjection,
@@ -7,6 +8,7 @@ import {
   type MapSize,
   type PixelOffset,
 } from './mapCamera';
+import {createSpatialIndex, getDistance, selectSpacedPoints} from './pointSpacing';
 
 export interface MapPoint extends Coordinates {
   id: string;
@@ -18,7 +20,7 @@ export interface ProjectedPoint extends PixelOffset {
   point: MapPoint;
 }
 
-/** What a map draws. The map's size, not the number of traps, bounds `halos` and `markers`. */
+/** What a map draws. The map's size, not the number of points, bounds `halos` and `markers`. */
 export interface MapLayers {
   /** Every point on or near the map. */
   dots: ProjectedPoint[];
@@ -37,47 +39,32 @@ export const MARKER_DIAMETER = 36;
 export const OVERSCAN = 96;
 
 const TAP_RADIUS = 24;
-/** Traps stand about 300 m apart, so the halos of neighbours blend. */
+/** Ovitraps are about 300 m apart, so adjacent halos blend. */
 const HALO_RADIUS_M = 250;
 const MIN_HALO_RADIUS = 32;
-const MAX_HALO_RADIUS = 80;
-/** Halos that stand closer than this fraction of their radius would add up to a solid colour. */
-const HALO_CELL_RATIO = 0.7;
+const MAX_HALO_RADIUS = 64;
+/** The least distance between halos, as a fraction of their radius. Closer ones sum to a solid colour. */
+const HALO_SPACING_RATIO = 0.75;
 const MIN_MARKER_DISTANCE = MARKER_DIAMETER + 4;
 /** With less map area than this per point, markers would hide the heat overlay. */
 const MIN_AREA_PER_MARKER = 2_000;
 const CROWDED_MARKER_COUNT = 5;
 
-function getDistance(from: PixelOffset, to: PixelOffset): number {
-  return Math.hypot(from.x - to.x, from.y - to.y);
-}
-
-function isWithinMap({x, y}: PixelOffset, size: MapSize, margin: number): boolean {
+export function isWithinMap({x, y}: PixelOffset, size: MapSize, margin: number): boolean {
   return Math.abs(x) <= size.width / 2 + margin && Math.abs(y) <= size.height / 2 + margin;
 }
 
-/** Keeps the median count of each grid cell. The highest would turn a zoomed-out city red. */
-function selectHalos(dots: readonly ProjectedPoint[], cellLength: number): ProjectedPoint[] {
-  const cells = groupBy(
-    dots.filter(dot => dot.point.eggCount !== null),
-    ({x, y}) => `${Math.round(x / cellLength)},${Math.round(y / cellLength)}`,
-  );
-  const medians = new Set([...cells.values()].map(cell => cell[Math.floor((cell.length - 1) / 2)]));
-  return dots.filter(dot => medians.has(dot) && dot.point.eggCount !== 0).reverse();
-}
-
-/** Takes `candidates` in order, and skips each one that would overlap an earlier marker. */
-function selectMarkers(candidates: readonly ProjectedPoint[], maxCount: number): ProjectedPoint[] {
-  const markers: ProjectedPoint[] = [];
-  for (const candidate of candidates) {
-    if (markers.length === maxCount) {
-      break;
-    }
-    if (markers.every(marker => getDistance(marker, candidate) >= MIN_MARKER_DISTANCE)) {
-      markers.push(candidate);
-    }
-  }
-  return markers;
+/** Omits the halo of each dot near one of a higher band, which that halo would tint too low. */
+function selectHalos(dots: readonly ProjectedPoint[], minDistance: number): ProjectedPoint[] {
+  const positiveDots = dots.filter(dot => (dot.point.eggCount ?? 0) > 0);
+  const higherBandIndex = createSpatialIndex(minDistance);
+  const halos: ProjectedPoint[] = [];
+  groupBy(positiveDots, dot => getEggBand(dot.point.eggCount)).forEach(bandDots => {
+    const candidates = bandDots.filter(dot => !higherBandIndex.hasPointNear(dot));
+    halos.push(...selectSpacedPoints(candidates, minDistance));
+    bandDots.forEach(higherBandIndex.addPoint);
+  });
+  return halos.reverse();
 }
 
 /** `points` is in descending order of count, which is also their priority for a marker. */
@@ -95,17 +82,19 @@ export function computeMapLayers(
   const selectedDots = dots.filter(dot => dot.point.id === selectedId);
   const isCrowded = visibleDots.length * MIN_AREA_PER_MARKER > size.width * size.height;
   const haloRadius = clampValue(
-    HALO_RADIUS_M / camera.metresPerPixel,
+    Math.round(HALO_RADIUS_M / camera.metresPerPixel),
     MIN_HALO_RADIUS,
     MAX_HALO_RADIUS,
   );
+  const markers = selectSpacedPoints(
+    selectedDots.concat(isCrowded ? visibleDots : dots),
+    MIN_MARKER_DISTANCE,
+  );
   return {
     dots,
-    halos: selectHalos(dots, Math.max(MIN_HALO_RADIUS, haloRadius * HALO_CELL_RATIO)),
+    halos: selectHalos(dots, haloRadius * HALO_SPACING_RATIO),
     haloRadius,
-    markers: isCrowded
-      ? selectMarkers([...selectedDots, ...visibleDots], CROWDED_MARKER_COUNT)
-      : selectMarkers([...selectedDots, ...dots], Infinity),
+    markers: isCrowded ? markers.slice(0, CROWDED_MARKER_COUNT) : markers,
     selectedId,
   };
 }
@@ -117,7 +106,7 @@ function findNearest(
   return [...dots].sort((left, right) => getDistance(left, tap) - getDistance(right, tap))[0];
 }
 
-/** A tap on the selected point moves on to the next one under it, so that stacked traps are reachable. */
+/** A tap on the selected point selects the next one in range, so coincident points are reachable. */
 export function findTappedPointId(layers: MapLayers, tap: PixelOffset): string | null {
   const tappedDots = layers.dots.filter(dot => getDistance(dot, tap) <= TAP_RADIUS);
   const target =

@@ -27,17 +27,12 @@ export const GridDrawing = memo(function GridDrawingContent({
     MAX_DOT_DIAMETER,
   );
   return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-      aria-hidden
-    >
+    <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
       <Defs>
         {EGG_BANDS.map(({band}) => (
           <RadialGradient key={band} id={`halo-${band}`}>
-            <Stop offset={0} stopColor={eggBandColors[band]} stopOpacity={0.45} />
-            <Stop offset={0.55} stopColor={eggBandColors[band]} stopOpacity={0.16} />
+            <Stop offset={0} stopColor={eggBandColors[band]} stopOpacity={0.38} />
+            <Stop offset={0.55} stopColor={eggBandColors[band]} stopOpacity={0.14} />
             <Stop offset={1} stopColor={eggBandColors[band]} stopOpacity={0} />
           </RadialGradient>
         ))}
