@@ -11,6 +11,7 @@ const SIZE = {width: 360, height: 400};
 const CAMERA = {latitude: 0, longitude: -50, metresPerPixel: 4.7773};
 const POINTS = [
   {id: 'counted', code: 'OV-1', latitude: 0, longitude: -50, eggCount: 142},
+  {id: 'unlabelled', code: 'OV-3', latitude: 0.001, longitude: -50, eggCount: 5},
   {id: 'lost', code: 'OV-2', latitude: 0.004, longitude: -50, eggCount: null},
 ];
 
@@ -33,6 +34,10 @@ function renderMap() {
     .spyOn(screen.UNSAFE_getByType(MapView).instance, 'animateCamera')
     .mockImplementation();
   return {props, animateCamera};
+}
+
+function getCircle(fillColor) {
+  return screen.UNSAFE_getAllByType(Circle).find(circle => circle.props.fillColor === fillColor);
 }
 
 function emitRegion(longitudeDelta) {
@@ -58,12 +63,33 @@ describe('NativeMapView', () => {
     });
   });
 
-  it('draws a translucent circle in the band colour only for a trap with eggs', () => {
+  it('draws a translucent halo, and a dot for each ovitrap with or without a label', () => {
     renderMap();
 
     expect(screen.UNSAFE_getAllByType(Circle).map(circle => circle.props.fillColor)).toEqual([
       '#b91c1c40',
+      '#b91c1c',
+      '#059669',
+      '#6b7280',
     ]);
+  });
+
+  it('draws the dot of a low count above the halo of a high one', () => {
+    renderMap();
+
+    expect(getCircle('#059669').props.zIndex).toBeGreaterThan(getCircle('#b91c1c40').props.zIndex);
+  });
+
+  it.each([
+    ['replaces a circle after a zoom', 2.3887, false],
+    ['keeps a circle after a drag', 4.7774, true],
+  ])('%s', (_title, metresPerPixel, isKept) => {
+    const {props} = renderMap();
+    const {instance} = getCircle('#b91c1c');
+
+    screen.rerender(<NativeMapView {...props} camera={{...CAMERA, metresPerPixel}} />);
+
+    expect(getCircle('#b91c1c').instance === instance).toBe(isKept);
   });
 
   it('prints the count on the marker', () => {
