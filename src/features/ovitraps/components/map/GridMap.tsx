@@ -21,7 +21,9 @@ export function GridMap(props: MapCanvasProps): ReactElement {
     <GestureDetector gesture={gesture}>
       <View role="group" aria-label={t('ovitraps.map.grid')} collapsable={false} style={styles.map}>
         <View style={[styles.layers, {transform: [{translateX: x}, {translateY: y}, {scale}]}]}>
-          <GridDrawing camera={camera} size={size} layers={layers} />
+          <View aria-hidden style={styles.drawing}>
+            <GridDrawing camera={camera} size={size} layers={layers} />
+          </View>
           <GridMarkers layers={layers} onPress={onPress} />
         </View>
         <ScaleBar metresPerPixel={liveCamera.metresPerPixel} />
@@ -33,4 +35,6 @@ export function GridMap(props: MapCanvasProps): ReactElement {
 const styles = StyleSheet.create({
   map: {position: 'absolute', inset: 0, overflow: 'hidden'},
   layers: {position: 'absolute', inset: -OVERSCAN},
+  // The native SVG view would hit-test the outline of every dot, on the UI thread, at each touch.
+  drawing: {pointerEvents: 'none'},
 });
