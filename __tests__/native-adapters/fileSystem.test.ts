@@ -7,6 +7,8 @@ jest.mock('react-native-fs', () => require('../../test/createFsLibraryMock').cre
 beforeEach(() => jest.resetAllMocks());
 
 it('appends text as base64 of its UTF-8 bytes', async () => {
+  jest.mocked(RNFS.appendFile).mockResolvedValue();
+
   await nativeFileSystem.appendText('/app/cache/a.csv', 'São');
 
   expect(RNFS.appendFile).toHaveBeenCalledWith('/app/cache/a.csv', 'U8Ojbw==', 'base64');
