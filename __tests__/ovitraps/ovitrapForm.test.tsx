@@ -82,6 +82,18 @@ describe('the ovitrap form', () => {
     ]);
   });
 
+  it('keeps the typed coordinates after a save from a source that has none', async () => {
+    await startOvitrap('OV-7');
+    await selectOption('Type in');
+    await enterText('Latitude', '-8,0554');
+    await selectOption('Property');
+    await pressButton('Save ovitrap');
+
+    await selectOption('Type in');
+
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('-8,0554');
+  });
+
   it('stores markup and SQL in a code as text', async () => {
     const code = `<script>'; DROP TABLE ovitraps; =1+1 "🦟"`;
     await startOvitrap(code);

@@ -7,7 +7,7 @@ import {
 } from '../../../database/repositories/ovitrapRepository';
 import {NO_LOCATION} from '../../../domain/location';
 import {ovitrapSchema, type OvitrapFormValues} from '../../../domain/ovitraps/ovitrapSchema';
-import type {Property, RecordLocation} from '../../../domain/records';
+import type {Property} from '../../../domain/records';
 import {encodeMessage} from '../../../i18n/messages';
 import {formatDecimal} from '../../../i18n/numberFormats';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
@@ -36,7 +36,8 @@ export function useOvitrapForm(ovitrap: OvitrapWithProperty | null): OvitrapForm
   const navigation = useAppNavigation();
   const {showToast} = useFeedback();
   const [property, setProperty] = useState(ovitrap?.property ?? null);
-  const [source, setSource] = useState<CoordinateSource>(ovitrap ? 'MANUAL' : 'GPS');
+  const initialSource = ovitrap ? 'MANUAL' : 'GPS';
+  const [source, setSource] = useState<CoordinateSource>(initialSource);
   const {readLocation, refreshLocation} = useLocationWatch(source === 'GPS');
   const form = useSchemaForm(ovitrapSchema, {
     code: ovitrap?.code ?? '',
@@ -44,7 +45,7 @@ export function useOvitrapForm(ovitrap: OvitrapWithProperty | null): OvitrapForm
     latitude: formatDegrees(ovitrap?.latitude ?? null),
     longitude: formatDegrees(ovitrap?.longitude ?? null),
   });
-  const {disableGuard} = useDiscardGuard(form.formState.isDirty);
+  const {disableGuard} = useDiscardGuard(form.formState.isDirty || source !== initialSource);
 
   const saveAction = useDatabaseMutation(
     async (database, values: OvitrapFormValues, now) => {
@@ -83,22 +84,28 @@ export function useOvitrapForm(ovitrap: OvitrapWithProperty | null): OvitrapForm
   function selectProperty(selectedProperty: Property | null): void {
     setProperty(selectedProperty);
     form.setValue('propertyId', selectedProperty?.id ?? null, {shouldDirty: true});
-    // A trap that is registered at a desk must not take the desk's position.
+    // The phone may be far from the property, so the property's coordinates take precedence.
     if (source === 'GPS' && selectedProperty && selectedProperty.latitude !== null) {
       selectSource('PROPERTY');
     }
   }
 
-  function copyCoordinates({latitude, longitude}: RecordLocation): void {
-    form.setValue('latitude', formatDegrees(latitude));
-    form.setValue('longitude', formatDegrees(longitude));
+  function setCoordinates(latitude: string, longitude: string): void {
+    form.setValue('latitude', latitude);
+    form.setValue('longitude', longitude);
   }
 
-  function submitForm(): Promise<void> {
-    if (source !== 'MANUAL') {
-      copyCoordinates(source === 'GPS' ? readLocation() : (property ?? NO_LOCATION));
+  async function submitForm(): Promise<void> {
+    const submitValues = form.handleSubmit(saveAction.runAction);
+    if (source === 'MANUAL') {
+      return submitValues();
     }
-    return form.handleSubmit(saveAction.runAction)();
+    const [typedLatitude, typedLongitude] = form.getValues(['latitude', 'longitude']);
+    const {latitude, longitude} = source === 'GPS' ? readLocation() : (property ?? NO_LOCATION);
+    setCoordinates(formatDegrees(latitude), formatDegrees(longitude));
+    await submitValues();
+    // After a blocked save, the user can return to MANUAL.
+    setCoordinates(typedLatitude, typedLongitude);
   }
 
   return {
