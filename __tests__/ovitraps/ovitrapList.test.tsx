@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildOvitrap, buildProperty} from '../../test/factories';
-import {enterText, pressButton, selectOption} from '../../test/interactions';
+import {enterText, openHomeLink, pressButton, selectOption} from '../../test/interactions';
 import {buildCountedOvitraps, openOvitraps} from '../../test/ovitrapScenarios';
+import {renderApp} from '../../test/renderApp';
 
 function listVisibleCodes() {
   return screen.queryAllByText(/^OV-\S+$/).map(text => text.props.children);
@@ -39,13 +40,24 @@ describe('the ovitrap list', () => {
     expect(listVisibleCodes()).toEqual(expectedCodes);
   });
 
-  it('filters the traps with no reading this week', async () => {
+  it('filters the ovitraps with no reading this week', async () => {
     const {ovitraps, ovitrapReadings} = buildCountedOvitraps([5]);
     await openOvitraps({ovitraps: [...ovitraps, buildOvitrap({code: 'OV-2'})], ovitrapReadings});
 
     await selectOption('No reading this week · 1');
 
     expect(listVisibleCodes()).toEqual(['OV-2']);
+  });
+
+  it('shows the indices too after the retry of a failed read', async () => {
+    const {services} = await renderApp(buildCountedOvitraps([0, 10]));
+    services.faults.add('READ_FAILURE');
+    await openHomeLink('Ovitraps');
+    services.faults.delete('READ_FAILURE');
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('IPO 50.0% · IDO 10.0')).toBeOnTheScreen();
   });
 
   it('hides an ovitrap that is deactivated', async () => {

@@ -9,25 +9,18 @@ import {IconButton} from '../../../shared/components/ui/IconButton';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {colors, sizes, spacing} from '../../../theme';
-import {useWeekOptions} from '../hooks/useWeekOptions';
 import {useOvitrapSheet} from '../../bulletins';
 import {useReadingExport} from '../../export';
+import {useWeekOptions} from '../hooks/useWeekOptions';
 
 /** The header button that opens the import and export menu. */
 export function OvitrapFilesButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const weeksQuery = useWeekOptions();
   const exportAction = useReadingExport();
   const printAction = useOvitrapSheet();
   const [openMenu, setOpenMenu] = useState<'FILES' | 'WEEKS' | null>(null);
-
-  function openFilesMenu(): void {
-    if (weeksQuery.error) {
-      weeksQuery.refetch();
-    }
-    setOpenMenu('FILES');
-  }
+  const weeksQuery = useWeekOptions(openMenu !== null);
 
   function closeMenu(): void {
     setOpenMenu(null);
@@ -52,7 +45,7 @@ export function OvitrapFilesButton(): ReactElement {
       <IconButton
         icon="document-text-outline"
         label={t('ovitraps.files.title')}
-        onPress={openFilesMenu}
+        onPress={() => setOpenMenu('FILES')}
       />
       {openMenu === 'FILES' && (
         <BottomSheet title={t('ovitraps.files.title')} onClose={closeMenu}>

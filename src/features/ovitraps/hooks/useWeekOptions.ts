@@ -8,14 +8,17 @@ import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {formatWeekDetails, formatWeekName} from '../utils/ovitrapTexts';
 
 /** Loads one option per week that has a reading, newest first. Its value is the week's start date. */
-export function useWeekOptions(): QueryState<Array<Option<LocalDate>>> {
+export function useWeekOptions(isEnabled = true): QueryState<Array<Option<LocalDate>>> {
   const {t} = useTranslation();
   const language = useLanguage();
-  return useDatabaseQuery(['ovitrapWeekOptions', language], async database =>
-    (await listReadingWeeks(database)).map(week => ({
-      value: week.startDate,
-      label: formatWeekName(t, week),
-      description: formatWeekDetails(t, week, language),
-    })),
+  return useDatabaseQuery(
+    ['ovitrapWeekOptions', language],
+    async database =>
+      (await listReadingWeeks(database)).map(week => ({
+        value: week.startDate,
+        label: formatWeekName(t, week),
+        description: formatWeekDetails(t, week, language),
+      })),
+    {isEnabled},
   );
 }

@@ -16,6 +16,12 @@ export function OvitrapsScreen(): ReactElement {
   const state = useOvitrapsScreen();
   const {view, list, heatMap, ovitrapToRead, setOvitrapToRead} = state;
 
+  /** The header's indices come from the map's query, which a read error fails too. */
+  function refetchQueries(): void {
+    list.query.refetch();
+    heatMap.query.refetch();
+  }
+
   function renderListFooter(): ReactNode {
     const unreadOvitrap = list.visibleItems.find(ovitrap => ovitrap.isUnread);
     return (
@@ -42,7 +48,9 @@ export function OvitrapsScreen(): ReactElement {
       footer={view === 'LIST' ? renderListFooter() : renderMapFooter()}
     >
       {view === 'LIST' ? (
-        <QueryContent query={list.query}>
+        <QueryContent
+          query={{data: list.query.data, error: list.query.error, refetch: refetchQueries}}
+        >
           {ovitraps =>
             ovitraps.length === 0 ? (
               <NoOvitrapsMessage />
