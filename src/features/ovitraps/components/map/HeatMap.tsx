@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {MapSize} from '../../../../domain/ovitraps/map/mapCamera';
 import type {MapPoint} from '../../../../domain/ovitraps/map/mapLayers';
+import {ActionButton} from '../../../../shared/components/ui/ActionButton';
 import {CenteredMessage} from '../../../../shared/components/ui/CenteredMessage';
+import {useAppNavigation} from '../../../../shared/navigation/useAppNavigation';
 import {colors, spacing} from '../../../../theme';
 import type {HeatMapState} from '../../hooks/useHeatMap';
 import {HeatMapCanvas} from './HeatMapCanvas';
@@ -16,6 +18,7 @@ interface HeatMapProps {
 
 export function HeatMap({points, heatMap}: HeatMapProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const {width, height} = useWindowDimensions();
   // An estimate lets the first frame show the points; the layout event then corrects it.
   const [size, setSize] = useState<MapSize>({width, height: height / 2});
@@ -27,7 +30,13 @@ export function HeatMap({points, heatMap}: HeatMapProps): ReactElement {
         tone="success"
         title={t('ovitraps.map.emptyTitle')}
         message={t('ovitraps.map.emptyMessage')}
-      />
+      >
+        <ActionButton
+          label={t('ovitraps.list.register')}
+          icon="add"
+          onPress={() => navigation.navigate('OvitrapForm')}
+        />
+      </CenteredMessage>
     );
   }
 

@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../../../shared/navigation/useAppNavigation';
 import {joinDetails} from '../../../../shared/utils/text';
 import {colors, sizes} from '../../../../theme';
 import {useCollectionDateFormat} from '../../hooks/useCollectionDateFormat';
-import {formatOvitrapLocation} from '../../utils/ovitrapTexts';
+import {formatOvitrapLocation, formatReadingResult} from '../../utils/ovitrapTexts';
 import {ReadingPill} from './ReadingPill';
 
 interface SelectedOvitrapCardProps {
@@ -25,9 +25,14 @@ export function SelectedOvitrapCard({
   const language = useLanguage();
   const navigation = useAppNavigation();
   const formatCollectionDate = useCollectionDateFormat();
+  const details = joinDetails([
+    reading && formatCollectionDate(reading.collectedOn),
+    formatOvitrapLocation(ovitrap, language),
+  ]);
   return (
     <Touchable
       aria-label={t('ovitraps.map.openOvitrap', {code: ovitrap.code})}
+      accessibilityHint={joinDetails([reading && formatReadingResult(t, reading), details])}
       onPress={() => navigation.navigate('OvitrapDetail', {ovitrapId: ovitrap.id})}
       style={styles.card}
     >
@@ -39,10 +44,7 @@ export function SelectedOvitrapCard({
         <Icon name="chevron-forward" color={colors.secondaryText} />
       </InlineStack>
       <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
-        {joinDetails([
-          reading && formatCollectionDate(reading.collectedOn),
-          formatOvitrapLocation(ovitrap, language),
-        ])}
+        {details}
       </AppText>
     </Touchable>
   );
