@@ -3,7 +3,7 @@ import {FakeMapView} from '../../test/FakeMapView';
 import {buildCountedOvitraps, openHeatMap} from '../../test/ovitrapScenarios';
 import {createTestServices} from '../../test/testServices';
 
-it('draws the trap points on a plain grid with the offline notice in airplane mode', async () => {
+it('draws the ovitrap points on a plain grid with the offline notice in airplane mode', async () => {
   const services = {...createTestServices(), MapView: FakeMapView};
   services.networkMonitor.setIsConnected(false);
 

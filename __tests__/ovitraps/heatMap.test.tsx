@@ -57,7 +57,7 @@ describe('the grid', () => {
     expect(screen.getByRole('button', {name: 'OV-1: 77 eggs'})).toBeOnTheScreen();
   });
 
-  it('opens the card of a trap that is tapped where a drag has moved it', async () => {
+  it('opens the card of an ovitrap that is tapped where a drag has moved it', async () => {
     await openHeatMap(buildCountedOvitraps([10]));
     await performGesture('grid-pan', [{translationX: 0}, {translationX: 0}, {translationX: 100}]);
 

@@ -100,7 +100,7 @@ describe('loadOvitrapMap', () => {
     expect((await loadOvitrapMap(database)).points).toMatchObject([{eggCount: 64}]);
   });
 
-  it('does not take a lost trap for one with zero eggs', async () => {
+  it('does not take a lost ovitrap for one with zero eggs', async () => {
     const database = await openDatabaseWith([{eggCount: null, status: 'LOST'}]);
 
     expect(await loadOvitrapMap(database)).toMatchObject({

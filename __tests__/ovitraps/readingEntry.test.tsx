@@ -33,7 +33,7 @@ async function submitCount(eggCount, buttonName = 'Save') {
 }
 
 describe('a new reading', () => {
-  it('records each trap in turn with "Save and next", on the date chosen once', async () => {
+  it('records each ovitrap in turn with "Save and next", on the date chosen once', async () => {
     const {database} = await startReadings();
     await pickDateTime('Collection date', '2027-03-08');
 
@@ -59,7 +59,7 @@ describe('a new reading', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stores no count for a lost trap', async () => {
+  it('stores no count for a lost ovitrap', async () => {
     const {database} = await startReadings();
     await enterText('Egg count', '0');
     await selectOption('Lost');

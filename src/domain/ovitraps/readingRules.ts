@@ -1,12 +1,12 @@
 import type {ReadingStatus} from '../codes';
 import type {OvitrapReading} from '../records';
 
-/** A lost trap or a closed house yields no paddle. A dry or removed trap's may still be counted. */
+/** LOST and CLOSED return no paddle to count. The paddle of a DRY or REMOVED ovitrap may be counted. */
 export function canHaveEggCount(status: ReadingStatus): boolean {
   return status !== 'LOST' && status !== 'CLOSED';
 }
 
-/** Returns the count to store, so that a 0 entered for a lost trap enters no divisor. */
+/** Returns the count to store, so that a 0 entered for a lost ovitrap enters no divisor. */
 export function resolveEggCount(status: ReadingStatus, eggCount: number | null): number | null {
   return canHaveEggCount(status) ? eggCount : null;
 }

@@ -92,7 +92,7 @@ export function NativeMapView({
       customMapStyle={MAP_STYLE}
       rotateEnabled={false}
       pitchEnabled={false}
-      // The toolbar would pass a trap's coordinates to the Google Maps app.
+      // The toolbar would pass an ovitrap's coordinates to the Google Maps app.
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}

@@ -12,7 +12,7 @@ import {useStreetMap, type StreetMapState} from './useStreetMap';
 
 export interface HeatMapState {
   query: QueryState<OvitrapMap>;
-  /** Null stands for the latest counts. */
+  /** Null selects the latest counts. */
   week: EpidemiologicalWeek | null;
   setWeek(week: EpidemiologicalWeek | null): void;
   selectedId: string | null;

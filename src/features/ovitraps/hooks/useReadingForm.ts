@@ -103,7 +103,7 @@ export function useReadingForm({ovitrap, reading, onClose}: ReadingFormOptions):
           result: formatReadingResult(t, savedReading),
         });
         if (nextOvitrap) {
-          // The traps of one round share their dates.
+          // The next ovitrap keeps `collectedOn` and `installedOn`.
           form.reset({...values, eggCount: '', status: 'OK'}, {keepFieldsRef: true});
           setCurrentOvitrap(nextOvitrap);
           setSavedMessage(message);

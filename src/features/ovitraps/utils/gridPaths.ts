@@ -21,7 +21,7 @@ function listLineOffsets(origin: number, spacing: number, length: number): numbe
   return offsets;
 }
 
-/** The lines stay fixed to the ground, and two cells are as wide as the scale bar. */
+/** The lines have fixed coordinates, and two cells are as wide as the scale bar. */
 export function buildGridPath(camera: MapCamera, {width, height}: MapSize): string {
   const {latitude, longitude, metresPerPixel} = camera;
   const spacing = getScaleDistance(metresPerPixel) / metresPerPixel / 2;

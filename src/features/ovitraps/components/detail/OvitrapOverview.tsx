@@ -20,7 +20,7 @@ interface OvitrapOverviewProps {
   readings: readonly OvitrapReading[];
 }
 
-/** Everything that stands above the rows of an ovitrap's readings. */
+/** The header of the list of an ovitrap's readings. */
 export function OvitrapOverview({ovitrap, readings}: OvitrapOverviewProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
