@@ -1,11 +1,12 @@
 import {useEffect, type ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {canHaveEggCount} from '../../../../domain/ovitraps/readingRules';
 import type {ReadingFormValues} from '../../../../domain/ovitraps/readingSchema';
 import {inputStyles} from '../../../../shared/components/form/inputStyles';
 import {LabeledField} from '../../../../shared/components/form/LabeledField';
+import {AppTextInput} from '../../../../shared/components/ui/AppTextInput';
 import {useFormField} from '../../../../shared/hooks/useFormField';
 import {typography} from '../../../../theme';
 
@@ -39,7 +40,7 @@ export function EggCountField({ovitrapId}: EggCountFieldProps): ReactElement {
           !isEnabled && inputStyles.disabledBox,
         ]}
       >
-        <TextInput
+        <AppTextInput
           ref={inputRef}
           aria-label={label}
           aria-disabled={!isEnabled}
