@@ -2,7 +2,10 @@ import {
   countUnreadOvitraps,
   findNextUnreadOvitrap,
 } from '../../src/database/repositories/ovitrapListRepository';
-import {loadOvitrapMap} from '../../src/database/repositories/ovitrapMapRepository';
+import {
+  loadMapSelection,
+  loadOvitrapMap,
+} from '../../src/database/repositories/ovitrapMapRepository';
 import {deleteOvitrap, saveOvitrap} from '../../src/database/repositories/ovitrapRepository';
 import {getEpidemiologicalWeek} from '../../src/domain/dates';
 import {buildOvitrap, buildOvitrapReading, TEST_NOW, TEST_TODAY} from '../../test/factories';
@@ -56,16 +59,13 @@ describe('countUnreadOvitraps', () => {
   ])('counts an ovitrap with %s as %i unread', async (_description, unreadCount, reading) => {
     const database = await openDatabaseWith([reading]);
 
-    expect(await countUnreadOvitraps(database, TEST_TODAY)).toEqual({activeCount: 1, unreadCount});
+    expect(await countUnreadOvitraps(database, TEST_TODAY)).toBe(unreadCount);
   });
 
   it('ignores a deactivated ovitrap', async () => {
     const database = await openDatabaseWith([], {isActive: false});
 
-    expect(await countUnreadOvitraps(database, TEST_TODAY)).toEqual({
-      activeCount: 0,
-      unreadCount: 0,
-    });
+    expect(await countUnreadOvitraps(database, TEST_TODAY)).toBe(0);
   });
 });
 
@@ -134,5 +134,23 @@ describe('loadOvitrapMap', () => {
       ovitrapPositivityIndex: 50,
       eggDensityIndex: 40,
     });
+  });
+});
+
+describe('loadMapSelection', () => {
+  it.each([
+    ['the latest counts', null, 64],
+    ['an earlier week', getEpidemiologicalWeek('2027-02-23'), 90],
+    ['a week with no count', getEpidemiologicalWeek('2027-03-09'), null],
+  ])('returns the reading that the marker shows for %s', async (_period, week, expectedCount) => {
+    const database = await openDatabaseWith([
+      {collectedOn: '2027-02-23', eggCount: 90},
+      {collectedOn: '2027-03-02', eggCount: 64},
+      {collectedOn: '2027-03-09', eggCount: null, status: 'LOST'},
+    ]);
+
+    const selection = await loadMapSelection(database, ovitrap.id, week);
+
+    expect(selection?.reading).toMatchObject({eggCount: expectedCount});
   });
 });

@@ -52,7 +52,7 @@ export async function loadHome(database: Database, today: LocalDate): Promise<Ho
     totals: computeVisitTotals(visits),
     recoveryPropertyCount: await countPropertiesToRecover(database, today),
     awaitingSampleCount: await countSamplesAwaitingResult(database),
-    unreadOvitrapCount: (await countUnreadOvitraps(database, today)).unreadCount,
+    unreadOvitrapCount: await countUnreadOvitraps(database, today),
   };
 }
 

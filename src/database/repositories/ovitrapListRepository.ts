@@ -83,20 +83,13 @@ function listUnreadOvitraps(
     .execute();
 }
 
-/** Counts the active ovitraps, and those with no reading in the epidemiological week of `today`. */
-export function countUnreadOvitraps(
-  database: Database,
-  today: LocalDate,
-): Promise<{activeCount: number; unreadCount: number}> {
-  return database
+export async function countUnreadOvitraps(database: Database, today: LocalDate): Promise<number> {
+  const {unreadCount} = await database
     .selectFrom('ovitraps')
-    .select(({fn}) => [
-      fn.countAll<number>().as('activeCount'),
-      fn.countAll<number>().filterWhere(matchUnreadOvitraps(today)).as('unreadCount'),
-    ])
-    .where('deletedAt', 'is', null)
-    .where('isActive', '=', 1)
+    .select(({fn}) => fn.countAll<number>().as('unreadCount'))
+    .where(matchUnreadOvitraps(today))
     .executeTakeFirstOrThrow();
+  return unreadCount;
 }
 
 /** Lists every live ovitrap in natural order of code. */
