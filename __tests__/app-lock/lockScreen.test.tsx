@@ -81,6 +81,18 @@ describe('the lock', () => {
 
     expect(screen.getByText(/This phone is out of storage/)).toBeOnTheScreen();
   });
+
+  it('opens with the right PIN once the disk has free space again', async () => {
+    const {services} = await renderLockedApp();
+    services.faults.add('FULL_DISK');
+    await enterPin(TEST_PIN);
+    await pressButton('OK');
+    services.faults.clear();
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByRole('button', {name: 'New visit'})).toBeOnTheScreen();
+  });
 });
 
 describe('a return from the background', () => {

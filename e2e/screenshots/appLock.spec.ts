@@ -35,6 +35,13 @@ defineScreenshots('app lock', async ({preview, t, captureState, captureAllWidths
   await expect(preview.getText(t('appLock.prompts.UNLOCK'))).toBeVisible();
   await captureAllWidths('lock');
 
+  await preview.enableFault('FULL_DISK');
+  await enterPin('2580');
+  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await captureState('lock-full-disk');
+  await preview.pressButton(t('common.actions.ok'));
+  await preview.disableFault('FULL_DISK');
+
   await enterPin('0000');
   await expect(preview.getText(t('appLock.errors.wrongPin'))).toBeVisible();
   await captureState('lock-wrong-pin');

@@ -24,18 +24,17 @@ export function PinVerification({prompt, onVerified}: PinVerificationProps): Rea
     onSuccess: isCorrect => (isCorrect ? onVerified() : setHasFailed(true)),
   });
 
-  const delayProps = remainingSeconds > 0 && {
-    isDisabled: true,
-    errorText: t('appLock.errors.tooManyAttempts'),
-    hint: t('appLock.retryCountdown', {countdown: formatCountdown(remainingSeconds)}),
-  };
+  const isDelayed = remainingSeconds > 0;
+  const countdown = formatCountdown(remainingSeconds);
+  const errorText = t(isDelayed ? 'appLock.errors.tooManyAttempts' : 'appLock.errors.wrongPin');
   return (
     <PinEntry
       prompt={prompt}
-      errorText={hasFailed ? t('appLock.errors.wrongPin') : undefined}
+      hint={isDelayed ? t('appLock.retryCountdown', {countdown}) : undefined}
+      errorText={isDelayed || hasFailed ? errorText : undefined}
+      isDisabled={isDelayed}
       isBusy={verifyAction.isRunning}
       onSubmit={verifyAction.runAction}
-      {...delayProps}
     />
   );
 }
