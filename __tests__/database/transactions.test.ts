@@ -28,18 +28,17 @@ const visit = buildVisit({
 describe('a transaction', () => {
   it('hides its uncommitted rows from a concurrent query', async () => {
     const database = await openTestDatabase();
+    let concurrentRead;
+
     const failingWrite = runInTransaction(database, async transaction => {
       await upsertProperties(transaction, [property]);
+      concurrentRead = findPropertiesByIds(database, [property.id]);
       await new Promise(resolve => setImmediate(resolve));
       throw new Error('Simulated failure');
     });
 
-    const [, read] = await Promise.allSettled([
-      failingWrite,
-      findPropertiesByIds(database, [property.id]),
-    ]);
-
-    expect(read).toEqual({status: 'fulfilled', value: []});
+    await expect(failingWrite).rejects.toThrow('Simulated failure');
+    expect(await concurrentRead).toEqual([]);
   });
 
   it('reports a full disk when SQLite runs out of pages', async () => {
