@@ -8,10 +8,10 @@ import {SurfaceCard} from '../../../shared/components/ui/SurfaceCard';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {spacing} from '../../../theme';
 
-const TOTAL_COLUMNS = [
-  ['inspectedVisitCount', 'inspectedDepositCount', 'recoveredVisitCount'],
-  ['closedVisitCount', 'eliminatedDepositCount', 'tubeCount'],
-  ['refusedVisitCount', 'treatedDepositCount', 'larvicideGrams'],
+const TOTAL_ROWS = [
+  ['inspectedVisitCount', 'closedVisitCount', 'refusedVisitCount'],
+  ['inspectedDepositCount', 'eliminatedDepositCount', 'treatedDepositCount'],
+  ['recoveredVisitCount', 'tubeCount', 'larvicideGrams'],
 ] as const;
 
 interface WorkDayTotalsCardProps {
@@ -23,24 +23,23 @@ export function WorkDayTotalsCard({totals}: WorkDayTotalsCardProps): ReactElemen
   const language = useLanguage();
   return (
     <SurfaceCard title={t('workDays.detail.totals')}>
-      <View style={styles.grid}>
-        {TOTAL_COLUMNS.map(names => (
-          <View key={names[0]} style={styles.column}>
-            {names.map(name => (
+      {TOTAL_ROWS.map(names => (
+        <View key={names[0]} style={styles.row}>
+          {names.map(name => (
+            <View key={name} style={styles.cell}>
               <Metric
-                key={name}
                 label={t(`workDays.totals.${name}`, {count: totals[name]})}
                 value={formatDecimal(totals[name], language)}
               />
-            ))}
-          </View>
-        ))}
-      </View>
+            </View>
+          ))}
+        </View>
+      ))}
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  column: {flexGrow: 1, gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs},
+  cell: {minWidth: '29%'},
 });
