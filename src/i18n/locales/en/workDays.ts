@@ -81,7 +81,7 @@ export const workDays = {
   },
   errors: {
     hasVisits: 'This work day has visits. Move or delete them first.',
-    hasDraft: 'This work day has an unsaved visit. Resume or discard it on Home.',
+    hasDraft: 'This work day has an unsaved draft. Resume or discard it on Home.',
     notFound: 'This work day was deleted.',
   },
 };

@@ -83,7 +83,8 @@ export const workDays: Translations['workDays'] = {
   },
   errors: {
     hasVisits: 'Este dia tem visitas. Mova ou exclua as visitas primeiro.',
-    hasDraft: 'Este dia tem uma visita não salva. Continue ou descarte a visita na tela inicial.',
+    hasDraft:
+      'Este dia tem um rascunho não salvo. Continue ou descarte o rascunho na tela inicial.',
     notFound: 'Este dia de trabalho foi excluído.',
   },
 };
