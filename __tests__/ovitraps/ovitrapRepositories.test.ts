@@ -100,6 +100,20 @@ describe('loadOvitrapMap', () => {
     expect((await loadOvitrapMap(database)).points).toMatchObject([{eggCount: 64}]);
   });
 
+  it('orders the points by descending count, with no count last', async () => {
+    const database = await openTestDatabase({
+      ovitraps: ['A', 'B', 'C'].map(code => buildOvitrap({id: code, code})),
+      ovitrapReadings: [
+        buildOvitrapReading({ovitrapId: 'B', eggCount: 0}),
+        buildOvitrapReading({ovitrapId: 'C', eggCount: 142}),
+      ],
+    });
+
+    const {points} = await loadOvitrapMap(database);
+
+    expect(points.map(point => point.eggCount)).toEqual([142, 0, null]);
+  });
+
   it('does not take a lost ovitrap for one with zero eggs', async () => {
     const database = await openDatabaseWith([{eggCount: null, status: 'LOST'}]);
 
