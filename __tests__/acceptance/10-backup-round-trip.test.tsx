@@ -5,10 +5,14 @@ import {TEST_NOW} from '../../test/factories';
 import {enterText, flushUpdates, openHomeLink, pressButton} from '../../test/interactions';
 import {readAllRecords} from '../../test/mergeSupport';
 import {renderApp} from '../../test/renderApp';
+import {openTestDatabase} from '../../test/testDatabase';
 
 it('restores every record from a backup after all data is deleted', async () => {
-  const {database, services} = await renderApp(generateDataset('demo', 1, TEST_NOW));
-  const recordsBefore = await readAllRecords(database);
+  const {services} = await renderApp(generateDataset('demo', 1, TEST_NOW));
+  // Deleting all data replaces the database file, so each read opens its own connection.
+  const readRecords = async () =>
+    readAllRecords(await openTestDatabase({settings: null}, services));
+  const recordsBefore = await readRecords();
   await openHomeLink('Settings');
   await pressButton(/^Share backup/);
   await screen.findByText('Backup shared.');
@@ -16,7 +20,7 @@ it('restores every record from a backup after all data is deleted', async () => 
   await enterText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete all');
   await pressButton('Restore a backup');
-  expect(await readAllRecords(database)).toEqual(createEmptyRecordSet());
+  expect(await readRecords()).toEqual(createEmptyRecordSet());
 
   const [backupFile] = services.shareSheet.sharedFiles;
   services.filePicker.queueFile(backupFile.name, backupFile.bytes);
@@ -25,5 +29,5 @@ it('restores every record from a backup after all data is deleted', async () => 
 
   expect(await screen.findByRole('button', {name: 'New visit'})).toBeOnTheScreen();
   await flushUpdates();
-  expect(await readAllRecords(database)).toEqual(recordsBefore);
+  expect(await readRecords()).toEqual(recordsBefore);
 });
