@@ -12,9 +12,9 @@ import {
 } from './factories';
 import {
   buildPropertyListSource,
-  buildReadingRowSource,
+  buildDerivedReadingSource,
   buildSource,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
 } from './mergeSupport';
 
 // The phones share a small pool of ids. A record's content is a function of its version number,
@@ -113,9 +113,9 @@ export const spreadsheetArbitrary = fc.oneof(
   fc
     .tuple(fc.constantFrom(...ENTRY_TIMES), fc.constantFrom(...DATES), fc.option(fc.boolean()))
     .map(([entryTime, date, isPositive]) =>
-      buildVisitRowSource({entryTime, samples: [buildSample({isPositive})]}, {date}),
+      buildDerivedVisitSource({entryTime, samples: [buildSample({isPositive})]}, {date}),
     ),
   fc
     .tuple(fc.constantFrom(...TRAP_CODES), fc.constantFrom(...DATES))
-    .map(([code, collectedOn]) => buildReadingRowSource(code, {collectedOn})),
+    .map(([code, collectedOn]) => buildDerivedReadingSource(code, {collectedOn})),
 );

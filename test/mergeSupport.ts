@@ -62,12 +62,12 @@ export function buildSource(
   };
 }
 
-function buildRowSource(kind: ImportSource['kind'], rows: Partial<RecordSet>) {
+function buildDerivedSource(kind: ImportSource['kind'], rows: Partial<RecordSet>) {
   const derivedRecords = {...createEmptyRecordSet(), ...rows};
   return buildSource({}, {kind, agentName: null, datedAt: null, derivedRecords});
 }
 
-function buildPropertyRows(rows: Array<Partial<Property>>) {
+function buildDerivedProperties(rows: Array<Partial<Property>>) {
   const derivePropertyId = createPropertyIdDeriver();
   return rows
     .map(row => buildProperty({...row, createdAt: 0, updatedAt: 0}))
@@ -75,12 +75,15 @@ function buildPropertyRows(rows: Array<Partial<Property>>) {
 }
 
 export function buildPropertyListSource(rows: Array<Partial<Property>>) {
-  return buildRowSource('PROPERTIES', {properties: buildPropertyRows(rows)});
+  return buildDerivedSource('PROPERTIES', {properties: buildDerivedProperties(rows)});
 }
 
 /** A CSV row without ids. By default it has the natural keys of buildVisitRecords. */
-export function buildVisitRowSource(values: Partial<Visit> = {}, header: Partial<WorkDay> = {}) {
-  const properties = buildPropertyRows([{}]);
+export function buildDerivedVisitSource(
+  values: Partial<Visit> = {},
+  header: Partial<WorkDay> = {},
+) {
+  const properties = buildDerivedProperties([{}]);
   const workDay = buildWorkDay({...header, updatedAt: 0});
   const workDayId = deriveWorkDayId(workDay);
   const visit = buildVisit({...values, workDayId, propertyId: properties[0].id, updatedAt: 0});
@@ -90,16 +93,16 @@ export function buildVisitRowSource(values: Partial<Visit> = {}, header: Partial
     id: deriveSampleId(id, sample.tubeStart),
     resultUpdatedAt: sample.isPositive === null ? null : 0,
   }));
-  return buildRowSource('VISITS', {
+  return buildDerivedSource('VISITS', {
     properties,
     workDays: [{...workDay, id: workDayId}],
     visits: [{...visit, id, samples}],
   });
 }
 
-export function buildReadingRowSource(code: string, values: Partial<OvitrapReading> = {}) {
+export function buildDerivedReadingSource(code: string, values: Partial<OvitrapReading> = {}) {
   const ovitrapId = deriveOvitrapId(code);
-  return buildRowSource('OVITRAP_READINGS', {
+  return buildDerivedSource('OVITRAP_READINGS', {
     ovitraps: [buildOvitrap({id: ovitrapId, code, updatedAt: 0})],
     ovitrapReadings: [buildOvitrapReading({...values, ovitrapId, updatedAt: 0})],
   });

@@ -6,7 +6,7 @@ import {TEST_NOW} from '../../test/factories';
 import {
   buildSource,
   buildVisitRecords,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
   importSources,
   readAllRecords,
 } from '../../test/mergeSupport';
@@ -17,7 +17,7 @@ it.each([
   ['failure', new Error('database or disk is full')],
 ])('leaves the database as it was after a %s midway', async (_title, error) => {
   const database = await openTestDatabase();
-  await importSources(database, buildVisitRowSource());
+  await importSources(database, buildDerivedVisitSource());
   const recordsBefore = await readAllRecords(database);
   const sources = [buildVisitRecords().records, generateDataset('demo', 1, TEST_NOW)];
   const plan = await planMerge(

@@ -2,7 +2,7 @@ import {buildSample, TEST_NOW} from '../../test/factories';
 import {
   buildSource,
   buildVisitRecords,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
   importSources,
   readAllRecords,
 } from '../../test/mergeSupport';
@@ -16,7 +16,7 @@ function buildTubes(...results) {
   return results.map((isPositive, index) => buildSample({tubeStart: index + 1, isPositive}));
 }
 
-describe('lab results in files with ids', () => {
+describe('lab results of exported visits', () => {
   const sample = buildSample({tubeStart: 7});
   const {visit, records} = buildVisitRecords({samples: [sample]});
 
@@ -78,7 +78,7 @@ describe('lab results in files with ids', () => {
   });
 });
 
-describe('lab results in rows without ids', () => {
+describe('lab results of derived visits', () => {
   it.each([
     ['fills a visit that has no result', [null, null], [true, false]],
     ['adds no second positive to a visit that has one', [null, true], [null, true]],
@@ -87,7 +87,7 @@ describe('lab results in rows without ids', () => {
     const {records} = buildVisitRecords({samples: buildTubes(...localResults)});
     const database = await openTestDatabase(records);
 
-    await importSources(database, buildVisitRowSource({samples: buildTubes(true, false)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildTubes(true, false)}));
 
     const samples = await readSamples(database);
     expect(samples.map(sample => sample.isPositive)).toEqual(expectedResults);
@@ -97,14 +97,14 @@ describe('lab results in rows without ids', () => {
     const {records} = buildVisitRecords({samples: [buildSample({tubeStart: 9})]});
     const database = await openTestDatabase(records);
 
-    await importSources(database, buildVisitRowSource({samples: buildTubes(true)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildTubes(true)}));
 
     expect(await readSamples(database)).toMatchObject([{tubeStart: 9, isPositive: null}]);
   });
 
-  it("moves a result entered on an imported row to the agent's own sample", async () => {
+  it("moves a result entered on a derived visit to the agent's own sample", async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildVisitRowSource({samples: buildTubes(null, null)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildTubes(null, null)}));
     await database
       .updateTable('samples')
       .set({isPositive: 1, resultUpdatedAt: TEST_NOW})

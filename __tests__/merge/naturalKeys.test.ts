@@ -5,7 +5,7 @@ import {
   buildPropertyListSource,
   buildSource,
   buildVisitRecords,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
   countLiveRecords,
   importSources,
   readAllRecords,
@@ -66,7 +66,7 @@ describe('a property list', () => {
     ]);
   });
 
-  it('does not outrank an edit that the agent made before the import', async () => {
+  it('is overwritten by an edit that the agent made before the import', async () => {
     const database = await openTestDatabase({properties: [property]});
     await importSources(database, list);
     const editedProperty = {...property, type: 'C', updatedAt: property.updatedAt + 1000};
@@ -115,13 +115,13 @@ describe('a property list', () => {
   });
 });
 
-describe('a visit row without ids', () => {
+describe('a derived visit', () => {
   const depositCounts = [buildDepositCount()];
 
   it('is a second visit when its entry time differs', async () => {
     const database = await openTestDatabase(buildVisitRecords().records);
 
-    await importSources(database, buildVisitRowSource({entryTime: '15:30'}));
+    await importSources(database, buildDerivedVisitSource({entryTime: '15:30'}));
 
     expect(await countLiveRecords(database)).toMatchObject({properties: 1, workDays: 1, visits: 2});
   });
@@ -132,8 +132,8 @@ describe('a visit row without ids', () => {
       const {workDay, records} = buildVisitRecords();
       const backup = buildSource({...records, workDays: [{...workDay, neighbourhood: 'Centro'}]});
       const [firstSource, secondSource] = {
-        before: [buildVisitRowSource(), backup],
-        after: [backup, buildVisitRowSource()],
+        before: [buildDerivedVisitSource(), backup],
+        after: [backup, buildDerivedVisitSource()],
       }[order];
       const database = await openTestDatabase();
       await importSources(database, firstSource);
@@ -148,16 +148,16 @@ describe('a visit row without ids', () => {
     const {visit, records} = buildVisitRecords();
     const database = await openTestDatabase(records);
 
-    await importSources(database, buildVisitRowSource({depositCounts}));
+    await importSources(database, buildDerivedVisitSource({depositCounts}));
 
     expect((await readAllRecords(database)).visits).toEqual([visit]);
   });
 
-  it('adds deposits to a row from a file that had none', async () => {
+  it('adds deposits to a derived visit from a file that had none', async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildVisitRowSource());
+    await importSources(database, buildDerivedVisitSource());
 
-    await importSources(database, buildVisitRowSource({depositCounts}));
+    await importSources(database, buildDerivedVisitSource({depositCounts}));
 
     expect((await readAllRecords(database)).visits).toMatchObject([{depositCounts}]);
   });
@@ -165,7 +165,7 @@ describe('a visit row without ids', () => {
   it('takes a missing municipality from the settings', async () => {
     const database = await openTestDatabase({settings: {municipality: 'Campo Alto'}});
 
-    await importSources(database, buildVisitRowSource({}, {municipality: ''}));
+    await importSources(database, buildDerivedVisitSource({}, {municipality: ''}));
 
     expect((await readAllRecords(database)).workDays).toMatchObject([{municipality: 'Campo Alto'}]);
   });

@@ -2,7 +2,7 @@ import {upsertRecordSet} from '../../src/database/records/upsertRecordSet';
 import {deriveOvitrapId} from '../../src/domain/merge/naturalKeys';
 import {buildOvitrap, buildOvitrapReading, TEST_NOW} from '../../test/factories';
 import {
-  buildReadingRowSource,
+  buildDerivedReadingSource,
   buildSource,
   countLiveRecords,
   importSources,
@@ -111,7 +111,7 @@ describe('a code that the same file frees', () => {
   });
 });
 
-describe('readings without ids', () => {
+describe('derived readings', () => {
   function buildAgentRecords(values = {}) {
     const reading = buildOvitrapReading({ovitrapId: localTrap.id, ...values});
     return {ovitraps: [localTrap], ovitrapReadings: [reading]};
@@ -120,7 +120,7 @@ describe('readings without ids', () => {
   it('go to the trap that has their code', async () => {
     const database = await openTestDatabase({ovitraps: [localTrap]});
 
-    await importSources(database, buildReadingRowSource('ov-1'));
+    await importSources(database, buildDerivedReadingSource('ov-1'));
 
     expect(await readAllRecords(database)).toMatchObject({
       ovitraps: [localTrap],
@@ -136,7 +136,7 @@ describe('readings without ids', () => {
   ])('%s', async (_title, localValues, expectedCount) => {
     const database = await openTestDatabase(buildAgentRecords(localValues));
 
-    await importSources(database, buildReadingRowSource('OV-1', {eggCount: 40}));
+    await importSources(database, buildDerivedReadingSource('OV-1', {eggCount: 40}));
 
     const {ovitrapReadings} = await readAllRecords(database);
     expect(ovitrapReadings).toMatchObject([{eggCount: expectedCount}]);
@@ -144,8 +144,8 @@ describe('readings without ids', () => {
 
   it("move to the agent's own trap when its backup arrives", async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildReadingRowSource('OV-1'));
-    await importSources(database, buildReadingRowSource('OV-1', {collectedOn: '2027-03-02'}));
+    await importSources(database, buildDerivedReadingSource('OV-1'));
+    await importSources(database, buildDerivedReadingSource('OV-1', {collectedOn: '2027-03-02'}));
 
     await importSources(database, buildSource(buildAgentRecords()));
 
@@ -157,7 +157,7 @@ describe('readings without ids', () => {
 
   it("leave an imported trap that has entered readings apart from another agent's", async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildReadingRowSource('OV-1', {collectedOn: '2027-03-02'}));
+    await importSources(database, buildDerivedReadingSource('OV-1', {collectedOn: '2027-03-02'}));
     const ovitrapReadings = [buildOvitrapReading({ovitrapId: deriveOvitrapId('OV-1')})];
     await upsertRecordSet(database, {ovitrapReadings});
 

@@ -4,7 +4,7 @@ import {
   buildPropertyListSource,
   buildSource,
   buildVisitRecords,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
   countLiveRecords,
   importSources,
   readAllRecords,
@@ -14,15 +14,15 @@ import {openTestDatabase} from '../../test/testDatabase';
 const samples = [buildSample()];
 const {property, visit, records} = buildVisitRecords({samples});
 
-async function openDatabaseWithRows(rowSource = buildVisitRowSource({samples})) {
+async function openDatabaseWithDerivedRecords(source = buildDerivedVisitSource({samples})) {
   const database = await openTestDatabase();
-  await importSources(database, rowSource);
+  await importSources(database, source);
   return database;
 }
 
 describe("a CSV without ids, then the same agent's backup", () => {
   it("leaves only the backup's records", async () => {
-    const database = await openDatabaseWithRows();
+    const database = await openDatabaseWithDerivedRecords();
 
     await importSources(database, buildSource(records));
 
@@ -30,15 +30,17 @@ describe("a CSV without ids, then the same agent's backup", () => {
   });
 
   it('counts the replaced visit as updated', async () => {
-    const database = await openDatabaseWithRows();
+    const database = await openDatabaseWithDerivedRecords();
 
     const plan = await importSources(database, buildSource(records));
 
     expect(plan.counts.visits).toMatchObject({newCount: 0, updatedCount: 1});
   });
 
-  it("moves a row of another day to the agent's property", async () => {
-    const database = await openDatabaseWithRows(buildVisitRowSource({}, {date: '2027-01-05'}));
+  it("moves a derived visit of another day to the agent's property", async () => {
+    const database = await openDatabaseWithDerivedRecords(
+      buildDerivedVisitSource({}, {date: '2027-01-05'}),
+    );
 
     await importSources(database, buildSource(records));
 
@@ -48,8 +50,8 @@ describe("a CSV without ids, then the same agent's backup", () => {
     });
   });
 
-  it("keeps a later correction of the row, under the agent's ids", async () => {
-    const database = await openDatabaseWithRows();
+  it("keeps a later correction of the derived visit, under the agent's ids", async () => {
+    const database = await openDatabaseWithDerivedRecords();
     const [row] = (await readAllRecords(database)).visits;
     await upsertRecordSet(database, {
       visits: [{...row, visitType: 'RECOVERY', updatedAt: TEST_NOW}],
@@ -61,8 +63,8 @@ describe("a CSV without ids, then the same agent's backup", () => {
     expect(visits).toEqual([{...visit, visitType: 'RECOVERY', updatedAt: TEST_NOW}]);
   });
 
-  it('does not get the rows back from an earlier backup of this phone', async () => {
-    const database = await openDatabaseWithRows();
+  it('does not get the derived records back from an earlier backup of this phone', async () => {
+    const database = await openDatabaseWithDerivedRecords();
     const earlierBackup = buildSource(await readAllRecords(database));
     await importSources(database, buildSource(records));
 
@@ -75,7 +77,7 @@ describe("a CSV without ids, then the same agent's backup", () => {
 describe('a listed property and a registered one with the same address', () => {
   it('stay apart when one phone holds both', async () => {
     const list = buildPropertyListSource([{number: 's/n'}]);
-    const database = await openDatabaseWithRows(list);
+    const database = await openDatabaseWithDerivedRecords(list);
     const properties = [...list.derivedRecords.properties, buildProperty({number: 's/n'})];
 
     await importSources(database, buildSource({properties}));
@@ -85,7 +87,7 @@ describe('a listed property and a registered one with the same address', () => {
 
   it('pair in the order of the list when the address is s/n', async () => {
     const rows = [1, 2, 3, 4].map(residentCount => ({number: 's/n', residentCount}));
-    const database = await openDatabaseWithRows(buildPropertyListSource(rows));
+    const database = await openDatabaseWithDerivedRecords(buildPropertyListSource(rows));
     const properties = [1, 2, 3, 4].map(createdAt =>
       buildProperty({number: 's/n', residentCount: null, createdAt}),
     );
@@ -99,7 +101,7 @@ describe('a listed property and a registered one with the same address', () => {
 
   it('are listed as a repeated address once each has been visited', async () => {
     const list = buildPropertyListSource([{}]);
-    const database = await openDatabaseWithRows(list);
+    const database = await openDatabaseWithDerivedRecords(list);
     const workDay = buildWorkDay({agentName: 'Carla Reis'});
     const propertyId = list.derivedRecords.properties[0].id;
     const visits = [buildVisit({propertyId, workDayId: workDay.id})];

@@ -2,7 +2,7 @@ import {buildOvitrap, buildOvitrapReading, buildProperty, TEST_NOW} from '../../
 import {
   buildSource,
   buildVisitRecords,
-  buildVisitRowSource,
+  buildDerivedVisitSource,
   countLiveRecords,
   importSources,
 } from '../../test/mergeSupport';
@@ -34,17 +34,17 @@ describe('a deleted visit', () => {
     expect(await countLiveRecords(database)).toMatchObject({visits: 1});
   });
 
-  it('does not return with a row without ids', async () => {
+  it('does not return with a derived visit', async () => {
     const database = await openTestDatabase(recordsWithDeletedVisit);
 
-    await importSources(database, buildVisitRowSource());
+    await importSources(database, buildDerivedVisitSource());
 
     expect(await countLiveRecords(database)).toMatchObject({visits: 0});
   });
 
-  it('also deletes the copy that a row without ids made', async () => {
+  it('also deletes the derived visit with its natural key', async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildVisitRowSource());
+    await importSources(database, buildDerivedVisitSource());
 
     await importSources(database, buildSource(recordsWithDeletedVisit));
 
