@@ -113,6 +113,12 @@ describe('numbers', () => {
     expect(visit.depositCounts).toEqual([]);
   });
 
+  it('reads dashes as no samples and no treatment', async () => {
+    const {visit} = await readVisitRow({'Amostra inicial': '-', Tubitos: '-', Larvicida: '--'});
+
+    expect(visit).toMatchObject({samples: [], treatment: null});
+  });
+
   it.each([
     ['Larvicida (g)', '1.350', '"1.350" could have a decimal mark or a thousands separator'],
     ['D1', '1,000', '"1,000" could have a decimal mark or a thousands separator'],

@@ -47,6 +47,8 @@ describe('a file as people save it', () => {
     ['an empty first column', `;${HEADER}\n;${FIRST_ROW}\n;${SECOND_ROW}\n`],
     ['a row of totals', `${CLEAN_FILE}TOTAL;;;2;\r\n`],
     ['house numbers saved with decimals', CLEAN_FILE.replace(/;(1\d);/g, ';$1.0;')],
+    ['a dash in an empty cell', CLEAN_FILE.replace('12;', '12;-')],
+    ['text written as a formula', CLEAN_FILE.replace(/007/g, '="007"')],
     ['a repeated header', `${HEADER}\n${FIRST_ROW}\n\ufeff${HEADER}\n${SECOND_ROW}\n`],
     ['English headers', CLEAN_FILE.replace(HEADER, 'Neighbourhood;Block;Street;Number;Complement')],
     ['synonyms', CLEAN_FILE.replace(HEADER, 'Bairro;Quadra;Endereço;Nº;Compl.')],

@@ -94,6 +94,45 @@ describe('a CSV property list', () => {
 
     expect(properties).toHaveLength(2);
   });
+
+  it.each(['0', '-'])('keeps repeated addresses with the number %s apart', async number => {
+    const {properties} = await readValidRecords(buildPropertyCsv({Nº: number}, {Nº: number}));
+
+    expect(properties).toHaveLength(2);
+  });
+
+  it('gives each Seq. column to the block or the number before it', async () => {
+    const text = 'Bairro;Nº do quart.;Seq.;Rua;Nº;Seq.\nCentro;12;1;Rua A;10;2\n';
+
+    expect((await readValidRecords(text)).properties).toMatchObject([
+      {block: '12/1', number: '10/2'},
+    ]);
+  });
+
+  it('lists a row whose Nº is its row number and not the house number', async () => {
+    expect(
+      await readInvalidRows(buildPropertyCsv({Nº: '1', Rua: 'Rua A, nº 120 - Fundos'})),
+    ).toEqual([expect.stringContaining('2 | Nº | The street cell has house number 120')]);
+  });
+
+  it.each(['Rua 7', 'BR 116, km 5', 'Rua A, 2ª etapa', 'Rua A, 10'])(
+    'accepts the street %s with number 10',
+    async street => {
+      expect(await readInvalidRows(buildPropertyCsv({Rua: street, Nº: '10'}))).toEqual([]);
+    },
+  );
+
+  it('ignores a Seq. column that numbers the rows', async () => {
+    const source = await readCsv('Seq.;Bairro;Quadra;Rua;Nº\n1;Centro;12;Rua A;10\n');
+
+    expect(source.ignoredColumns).toEqual(['Seq.']);
+  });
+
+  it.each(['0', '-'])('reads the sequence %s as none', async sequence => {
+    const {properties} = await readValidRecords(buildPropertyCsv({'Seq. imóvel': sequence}));
+
+    expect(properties).toMatchObject([{number: '10'}]);
+  });
 });
 
 describe('an XLSX property list', () => {

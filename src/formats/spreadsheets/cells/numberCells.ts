@@ -8,7 +8,7 @@ import {
 import {UserFacingError} from '../../../shared/utils/errors';
 import type {CellFormat} from '../columns/Column';
 import {createCellError, parseWithSchema} from './cellErrors';
-import {allowEmpty} from './emptyCells';
+import {allowBlank, allowEmpty, isBlankText} from './emptyCells';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,\s])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
@@ -17,9 +17,6 @@ const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,\s])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
 const AMBIGUOUS_QUANTITY_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** A whole number `1.350` can only be 1350, but `1.000` is 1 or 1000. */
 const AMBIGUOUS_INTEGER_PATTERN = /^[1-9]\d{0,2}[.,]000$/;
-
-/** Paper forms and accounting formats show zero as a dash. */
-const ZERO_PATTERN = /^[-–—]?$/;
 
 function parseDecimal(text: string): number {
   const asciiText = text.replace('−', '-');
@@ -65,25 +62,24 @@ function createAmountFormat(
 ): CellFormat<number> {
   return {
     type: 'number',
-    parse: text =>
-      ZERO_PATTERN.test(text) ? 0 : parseGroupedNumber(text, ambiguousPattern, schema),
+    parse: text => (isBlankText(text) ? 0 : parseGroupedNumber(text, ambiguousPattern, schema)),
   };
 }
 
-/** An empty cell is 0. */
+/** A blank cell is 0. */
 export function createCountFormat(max: number): CellFormat<number> {
   return createAmountFormat(AMBIGUOUS_INTEGER_PATTERN, createCountSchema(max));
 }
 
-/** An empty cell is 0. */
+/** A blank cell is 0. */
 export const PRODUCT_QUANTITY = createAmountFormat(
   AMBIGUOUS_QUANTITY_PATTERN,
   createQuantitySchema(MAX_PRODUCT_QUANTITY),
 );
 
-/** For measurements, where either mark is always the decimal mark. An empty cell is null. */
+/** For measurements, where either mark is always the decimal mark. A blank cell is null. */
 function createMeasurementFormat(min: number, max: number): CellFormat<number | null> {
-  return allowEmpty({
+  return allowBlank({
     type: 'number',
     parse(text) {
       const value = parseDecimal(text);

@@ -2,6 +2,7 @@ import {MAX_RESIDENT_COUNT} from '../../../config/limits';
 import {splitSequence} from '../../../domain/addresses';
 import type {Property} from '../../../domain/records';
 import {PROPERTY_TYPE} from '../cells/codeCells';
+import {allowBlank} from '../cells/emptyCells';
 import {createIntegerFormat} from '../cells/numberCells';
 import {OPTIONAL_TEXT, REQUIRED_TEXT} from '../cells/textCells';
 import {defineColumn, type Column} from './Column';
@@ -13,19 +14,33 @@ export interface PropertyRow {
 
 type PropertyColumns = Record<string, Column<PropertyRow>>;
 
-/** Splits `12/1` over two cells. Text that joining would not restore, `12 / 1`, stays whole. */
+/** Returns `12/1` for 12 and sequence 1. Sequences start at 1, so other systems write 0 for none. */
+export function joinSequence(base: string, sequence: string | null): string {
+  return sequence === null || Number(sequence) === 0 ? base : `${base}/${sequence}`;
+}
+
+/** Splits `12/1` over two cells. Text that joinSequence would not restore stays whole. */
 function splitIntoCells(text: string): {base: string; sequence: string | null} {
   if (!text.includes('/')) {
     return {base: text, sequence: null};
   }
   const parts = splitSequence(text);
-  return `${parts.base}/${parts.sequence}` === text ? parts : {base: text, sequence: null};
+  return joinSequence(parts.base, parts.sequence) === text ? parts : {base: text, sequence: null};
 }
 
 /** The columns that open the grid of the bulletin. */
 export const ADDRESS_COLUMNS = {
   block: defineColumn('block', REQUIRED_TEXT, row => splitIntoCells(row.property.block).base, {
-    synonyms: ['Quadra', 'Quart.', 'Qd.', 'Nº do quarteirão', 'Nº quarteirão'],
+    synonyms: [
+      'Quadra',
+      'Quart.',
+      'Qd.',
+      'Nº do quarteirão',
+      'Nº quarteirão',
+      'Nº do quart.',
+      'Nº quart.',
+      'Nº da quadra',
+    ],
   }),
   blockSequence: defineColumn(
     'blockSequence',
@@ -38,7 +53,7 @@ export const ADDRESS_COLUMNS = {
     synonyms: ['Rua', 'Endereço', 'Nome do logradouro', 'Address'],
   }),
   number: defineColumn('number', REQUIRED_TEXT, row => splitIntoCells(row.property.number).base, {
-    synonyms: ['Nº', 'No.', 'Nr.', 'Nro.', 'Núm.', 'Nº do imóvel'],
+    synonyms: ['Nº', 'No.', 'Nr.', 'Nro.', 'Núm.', 'Nº do imóvel', 'Número do imóvel'],
   }),
   numberSequence: defineColumn(
     'numberSequence',
@@ -62,7 +77,7 @@ export const PROPERTY_COLUMNS = {
   ...ADDRESS_COLUMNS,
   residentCount: defineColumn(
     'residentCount',
-    createIntegerFormat(0, MAX_RESIDENT_COUNT),
+    allowBlank(createIntegerFormat(0, MAX_RESIDENT_COUNT)),
     row => row.property.residentCount,
     {synonyms: ['Nº de moradores', 'Habitantes', 'Nº de habitantes']},
   ),

@@ -23,7 +23,7 @@ import {
   VISIT_TYPE_CODES,
 } from '../cells/codeCells';
 import {CYCLE, DATE, TIME} from '../cells/dateCells';
-import {allowEmpty} from '../cells/emptyCells';
+import {allowBlank, allowEmpty} from '../cells/emptyCells';
 import {
   createCountFormat,
   createIntegerFormat,
@@ -46,7 +46,7 @@ type VisitColumns = Record<string, Column<VisitRow>>;
 const CHECK_MARK = 'X';
 const DEPOSIT_COUNT = createCountFormat(MAX_DEPOSIT_COUNT);
 const DEPOSIT_TOTAL = allowEmpty(createCountFormat(MAX_DEPOSIT_COUNT * DEPOSIT_CATEGORIES.length));
-const TUBE_NUMBER = createIntegerFormat(0, MAX_TUBE_NUMBER);
+const TUBE_NUMBER = allowBlank(createIntegerFormat(0, MAX_TUBE_NUMBER));
 const WEEK_NUMBER = createIntegerFormat(1, 53);
 
 const getWeekNumber = memoize(date => getEpidemiologicalWeek(date).weekNumber);

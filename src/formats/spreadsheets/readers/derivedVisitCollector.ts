@@ -23,7 +23,7 @@ import {
 } from '../columns/visitColumns';
 import type {TableRow} from '../table/TableRow';
 import {PROPERTY_DEFAULTS} from './propertyTable';
-import {assertAddressUnconverted, readAddress, readCoordinates} from './readAddress';
+import {readCoordinates, readTypedAddress} from './readAddress';
 import {assertVisitRules, readDepositCounts, readSamples, readTreatment} from './readFindings';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 
@@ -80,8 +80,7 @@ function createWorkDayReader(): (row: TableRow) => WorkDay {
 function createPropertyReader(): (row: TableRow, workDayId: string) => Property {
   const derivePropertyId = createPropertyIdDeriver();
   return (row, workDayId) => {
-    assertAddressUnconverted(row);
-    const address = readAddress(row);
+    const address = readTypedAddress(row);
     return {
       ...PROPERTY_DEFAULTS,
       ...address,
@@ -143,7 +142,7 @@ export function createDerivedVisitCollector(): VisitRowCollector {
     if (!rowsByWorkDayId.get(workDay.id)?.workDay.municipality) {
       rowsByWorkDayId.set(workDay.id, visitRow);
     }
-    // A vacant lot can become a house, so a property is as its latest visit describes it.
+    // A vacant lot can become a house, so a property takes the values of its latest visit.
     const latestRow = latestRowsByPropertyId.get(property.id);
     if (!latestRow || getVisitTime(visitRow) > getVisitTime(latestRow)) {
       latestRowsByPropertyId.set(property.id, visitRow);

@@ -5,7 +5,7 @@ import {ADDRESS_COLUMNS} from '../columns/propertyColumns';
 import {HEADER_COLUMNS, type VisitRow} from '../columns/visitColumns';
 import {LOSSLESS_VISIT_COLUMNS, MERGE_COLUMNS} from '../merge-data/visitCsvColumns';
 import {RowError} from '../table/TableRow';
-import {createMergeRowReader} from './readMergeRow';
+import {createExportedRowReader} from './readExportedRow';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 import type {VisitRowCollector} from './derivedVisitCollector';
 
@@ -45,7 +45,7 @@ function createRecordIndex<Name extends keyof VisitRow>(
 
 /** Collects rows with merge data, whose records have their own ids and timestamps. */
 export function createExportedVisitCollector(): VisitRowCollector {
-  const readMergeRow = createMergeRowReader();
+  const readExportedRow = createExportedRowReader();
   const visits = createRecordIndex('visit', LOSSLESS_VISIT_COLUMNS);
   const properties = createRecordIndex('property', [
     neighbourhood,
@@ -67,7 +67,7 @@ export function createExportedVisitCollector(): VisitRowCollector {
 
   return {
     addRow(row) {
-      const visitRows = readMergeRow(row);
+      const visitRows = readExportedRow(row);
       for (const visitRow of visitRows) {
         recordIndexes.forEach(index => index.assertConsistent(visitRow));
         registerSamples(visitRow);

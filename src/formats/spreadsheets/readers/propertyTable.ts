@@ -7,7 +7,7 @@ import type {Column} from '../columns/Column';
 import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
 import {MissingBlockError} from '../MissingBlockError';
 import type {ReadOptions, RowCollector, TableFormat} from '../table/TableFormat';
-import {assertAddressUnconverted, readAddress, readCoordinates} from './readAddress';
+import {readCoordinates, readTypedAddress} from './readAddress';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 
 interface ListRow extends NumberedRow<PropertyRow> {
@@ -30,7 +30,7 @@ const {
 const VALUE_COLUMNS = [side, propertyType, residentCount, latitude, longitude];
 const DEFAULT_PROPERTY_TYPE: PropertyType = 'R';
 
-/** The fields that a row without merge data does not state. Any edit is later than the epoch. */
+/** The fields of a derived property that no column states. Any edit has a later `updatedAt`. */
 export const PROPERTY_DEFAULTS = {
   ...NO_LOCATION,
   residentCount: null,
@@ -62,8 +62,7 @@ function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
       if (!row.hasColumn(block) && !defaultBlock) {
         throw new MissingBlockError();
       }
-      assertAddressUnconverted(row);
-      const address = readAddress(row, defaultBlock);
+      const address = readTypedAddress(row, defaultBlock);
       // The id is derived before the other cells are read, so an invalid `s/n` row keeps its index.
       const id = derivePropertyId(address);
       const property: Property = {

@@ -1,12 +1,15 @@
 import type {Address, Coordinates} from '../../../domain/records';
 import {createRowMessage} from '../cells/cellErrors';
 import {isConvertedAddressText} from '../cells/convertedTexts';
+import {escapeFormula} from '../cells/textCells';
 import type {ImportColumn} from '../columns/Column';
-import {PROPERTY_COLUMNS} from '../columns/propertyColumns';
+import {joinSequence, PROPERTY_COLUMNS} from '../columns/propertyColumns';
 import {parseCell, RowError, type TableRow} from '../table/TableRow';
 
 const {neighbourhood, block, blockSequence, street, number, numberSequence, complement} =
   PROPERTY_COLUMNS;
+
+const EMBEDDED_NUMBER_PATTERN = /, ?(?:n[º°o.]* ?)?(\d+) ?(?:[,-]|$)/i;
 
 function readWithSequence(
   row: TableRow,
@@ -14,8 +17,9 @@ function readWithSequence(
   sequenceColumn: ImportColumn<string | null>,
 ): string {
   const base = row.read(baseColumn);
-  const sequence = row.read(sequenceColumn);
-  return sequence === null ? base : parseCell(baseColumn, `${row.getText(baseColumn)}/${sequence}`);
+  const text = joinSequence(base, row.read(sequenceColumn));
+  // The joined text is parsed again, because it can exceed the length limit.
+  return text === base ? base : parseCell(baseColumn, escapeFormula(text));
 }
 
 /** `defaultBlock` applies when the file has no block column. */
@@ -31,14 +35,28 @@ export function readAddress(row: TableRow, defaultBlock = ''): Address {
   };
 }
 
-/** For rows without merge data, where nothing tells what a converted cell held before. */
-export function assertAddressUnconverted(row: TableRow): void {
+function assertAddressUnconverted(row: TableRow): void {
   for (const column of [neighbourhood, block, street, number, complement]) {
     const text = row.getText(column);
     if (isConvertedAddressText(text)) {
       throw new RowError(column, createRowMessage('convertedText', {text}));
     }
   }
+}
+
+/** Reads the address of a row without merge data, which the app has never validated. */
+export function readTypedAddress(row: TableRow, defaultBlock?: string): Address {
+  assertAddressUnconverted(row);
+  const address = readAddress(row, defaultBlock);
+  // Many lists number their rows under `Nº`, and have the house number in `Endereço`.
+  const embeddedNumber = EMBEDDED_NUMBER_PATTERN.exec(address.street)?.[1];
+  if (embeddedNumber && Number(embeddedNumber) !== parseInt(address.number, 10)) {
+    throw new RowError(
+      number,
+      createRowMessage('twoHouseNumbers', {embeddedNumber, text: address.number}),
+    );
+  }
+  return address;
 }
 
 /** Returns null for empty cells, and for 0 and 0, which other programs write for no location. */

@@ -97,7 +97,7 @@ function readVisitRow(savedRow: TableRow): NumberedRow<VisitRow> {
 }
 
 /** Returns a function that reads the visit of a row with merge data, then its deleted visits. */
-export function createMergeRowReader(): (row: TableRow) => Array<NumberedRow<VisitRow>> {
+export function createExportedRowReader(): (row: TableRow) => Array<NumberedRow<VisitRow>> {
   const nestedLayout = new TableLayout(LOSSLESS_VISIT_COLUMNS);
 
   function readDeletedRow(lineNumber: number, cells: string[]): NumberedRow<VisitRow> {

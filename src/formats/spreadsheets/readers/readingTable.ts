@@ -69,7 +69,7 @@ function createReadingCollector(): RowCollector {
       const readingRow = {lineNumber: row.lineNumber, ovitrap, reading};
       assertSameValues('reading', READING_COLUMNS, rowsByReadingId.get(reading.id), readingRow);
       rowsByReadingId.set(reading.id, readingRow);
-      // A trap can be moved, so it is where its latest reading was collected.
+      // An ovitrap can be moved, so it takes the coordinates of its latest reading.
       const latestRow = latestRowsByOvitrapId.get(ovitrap.id);
       if (!latestRow || reading.collectedOn > latestRow.reading.collectedOn) {
         latestRowsByOvitrapId.set(ovitrap.id, readingRow);

@@ -2,6 +2,7 @@ import type {Language} from '../../../domain/codes';
 import {collapseWhitespace} from '../../../shared/utils/text';
 import {getLookupKey} from '../cells/textCells';
 import type {ImportColumn} from '../columns/Column';
+import {ADDRESS_COLUMNS} from '../columns/propertyColumns';
 import {createFileError} from '../fileErrors';
 import {PROPERTY_TABLE} from '../readers/propertyTable';
 import {READING_TABLE} from '../readers/readingTable';
@@ -25,8 +26,14 @@ export interface TableHeader {
 }
 
 /** A property list is last, because the other kinds may have all of its columns. */
-const TABLE_FORMATS = [VISIT_TABLE, READING_TABLE, PROPERTY_TABLE];
+const SPREADSHEET_FORMATS = [VISIT_TABLE, READING_TABLE, PROPERTY_TABLE];
 const MIN_IDENTIFYING_COLUMN_COUNT = 2;
+
+const SEQUENCE_KEYS = ['seq', 'sequencia', 'sequence'];
+const SEQUENCE_COLUMNS = new Map<ImportColumn | undefined, ImportColumn>([
+  [ADDRESS_COLUMNS.block, ADDRESS_COLUMNS.blockSequence],
+  [ADDRESS_COLUMNS.number, ADDRESS_COLUMNS.numberSequence],
+]);
 
 export const MAX_HEADER_LINE_NUMBER = 50;
 
@@ -43,15 +50,25 @@ function indexColumns({columns}: TableFormat): Map<string, ColumnMatch> {
   return matchesByKey;
 }
 
+/** The official forms label both sequences `Seq.`, each after the column that it subdivides. */
+function matchSequence(previousMatch: ColumnMatch | undefined): ColumnMatch | undefined {
+  const column = SEQUENCE_COLUMNS.get(previousMatch?.column);
+  return column && {column, isSynonym: true};
+}
+
 function createHeaderMatcher(): (row: RawRow) => TableHeader | null {
-  const indexedFormats = TABLE_FORMATS.map(format => ({
+  const indexedFormats = SPREADSHEET_FORMATS.map(format => ({
     format,
     matchesByKey: indexColumns(format),
   }));
   return ({lineNumber, cells}) => {
     const keys = cells.map(cell => cell && getLookupKey(cell));
     for (const {format, matchesByKey} of indexedFormats) {
-      const matches = keys.map(key => matchesByKey.get(key));
+      const matches = keys.map((key, index) =>
+        SEQUENCE_KEYS.includes(key)
+          ? matchSequence(matchesByKey.get(keys[index - 1]))
+          : matchesByKey.get(key),
+      );
       const columns = new Set(matches.flatMap(match => match?.column ?? []));
       const identifyingColumns = format.identifyingColumns.filter(column => columns.has(column));
       if (identifyingColumns.length >= MIN_IDENTIFYING_COLUMN_COUNT) {
@@ -85,7 +102,7 @@ function detectLanguage({names, matches}: TableHeader): Language {
   return hasEnglishName ? 'en' : 'pt-BR';
 }
 
-/** Returns the indexes of the cells that name `column`. Its own header outranks a synonym. */
+/** Returns the indexes of the cells that name `column`. A synonym counts only without its header. */
 function findCellIndexes({matches}: TableHeader, column: ImportColumn): number[] {
   const indexes = matches.flatMap((match, index) => (match?.column === column ? [index] : []));
   const exactIndexes = indexes.filter(index => !matches[index]?.isSynonym);

@@ -85,6 +85,8 @@ export const spreadsheets = {
     unknownCode: '"{{text}}" is not one of {{codes}}.',
     convertedText:
       'The spreadsheet program turned this value into "{{text}}". Format the column as text and type it again.',
+    twoHouseNumbers:
+      'The street cell has house number {{embeddedNumber}}, but this cell has "{{text}}". Put the house number in this column.',
     missingCoordinate: 'A location needs both a latitude and a longitude.',
     eliminatedWithoutCategory:
       'This total does not say which deposits were eliminated. Fill in the columns Eliminated A1 to Eliminated E.',

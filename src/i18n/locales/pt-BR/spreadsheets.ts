@@ -87,6 +87,8 @@ export const spreadsheets: Translations['spreadsheets'] = {
     unknownCode: '"{{text}}" não é uma destas opções: {{codes}}.',
     convertedText:
       'O programa de planilhas transformou este valor em "{{text}}". Formate a coluna como texto e digite de novo.',
+    twoHouseNumbers:
+      'O endereço tem o número {{embeddedNumber}}, mas esta célula tem "{{text}}". Coloque o número do imóvel nesta coluna.',
     missingCoordinate: 'A localização precisa de latitude e longitude.',
     eliminatedWithoutCategory:
       'Este total não diz quais depósitos foram eliminados. Preencha as colunas Eliminados A1 a Eliminados E.',
