@@ -53,7 +53,7 @@ function createVisitGrid(
   ];
   return createSheetGrid([{heading: t('forms.fad01.gridTitle'), columns}], {
     rowHeight: MIN_ROW_HEIGHT,
-    headingHeight: 45,
+    headingHeight: 43,
     totalLabels: [t('forms.sheetTotals')],
   });
 }

@@ -17,7 +17,7 @@ body { margin: 0; color: #000; font: ${MIN_FONT_SIZE}px/9px Roboto, Helvetica, A
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 td, th { padding: 0; }
 
-.sheet { box-sizing: border-box; width: 100%; padding: 18px ${SHEET_PADDING}px 1px; overflow: hidden; }
+.sheet { box-sizing: border-box; width: 100%; padding: 17px ${SHEET_PADDING}px 1px; overflow: hidden; }
 .sheet + .sheet { page-break-before: always; }
 .department { font-size: 9px; line-height: 12px; }
 .titles { font-size: 10px; line-height: 12px; text-align: center; }
