@@ -18,7 +18,7 @@ export const bulletins = {
     title: 'Weekly summary',
     label: 'Weekly summary, week {{weekNumber}}',
     busy: 'Generating…',
-    prompt: 'FAD-07 of week {{weekNumber}}, for:',
+    prompt: 'Choose who the FAD-07 of week {{weekNumber}} covers.',
   },
   empty: {
     title: 'No bulletins yet',

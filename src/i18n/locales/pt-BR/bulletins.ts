@@ -20,7 +20,7 @@ export const bulletins: Translations['bulletins'] = {
     title: 'Resumo semanal',
     label: 'Resumo semanal, semana {{weekNumber}}',
     busy: 'Gerando…',
-    prompt: 'FAD-07 da semana {{weekNumber}}, de:',
+    prompt: 'Quem entra no FAD-07 da semana {{weekNumber}}?',
   },
   empty: {
     title: 'Nenhum boletim ainda',
