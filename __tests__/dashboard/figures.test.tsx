@@ -110,6 +110,21 @@ describe('cards', () => {
     expect(screen.getByRole('img', {name: 'Week 10 of 2027: 0.0%'})).toBeOnTheScreen();
   });
 
+  it('marks only the week that awaits a lab result as provisional', async () => {
+    await renderDashboard([{workDay: {date: '2027-03-06'}}, {samples: [buildSample()]}]);
+
+    expect(screen.getByRole('img', {name: 'Week 9 of 2027: 0.0%'})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', {name: 'Week 10 of 2027: 0.0% · provisional'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks a neighbourhood that awaits a lab result as provisional', async () => {
+    await renderDashboard([{samples: [buildSample()]}]);
+
+    expect(screen.getByText('0 of 1 property · provisional')).toBeOnTheScreen();
+  });
+
   it('marks a pending index of exactly 10% as above the goal', async () => {
     await renderDashboard([...describeSurvey(9, 0), {pendingStatus: 'CLOSED'}]);
 

@@ -96,6 +96,9 @@ defineScreenshots('dashboard loading and export', async context => {
   await preview.disableFault('READ_STALL');
   await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
   await captureState('dashboard-error');
+  await preview.pressButton(t('dashboard.filters.names.neighbourhood'));
+  await captureState('dashboard-filter-error');
+  await preview.pressButton(t('common.actions.close'));
   await preview.disableFault('READ_FAILURE');
   await preview.pressButton(t('common.actions.retry'));
   await waitForCards(context);

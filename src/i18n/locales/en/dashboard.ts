@@ -102,6 +102,7 @@ export const dashboard = {
     noSurvey: 'No survey',
     surveysOnly: 'Coloured bars count surveys only: LI, LI+T and LIRAa.',
   },
+  provisionalLabel: 'provisional',
   provisional_one: 'Provisional: {{count}} sample has no result',
   provisional_other: 'Provisional: {{count, integer}} samples have no result',
   positive_zero: 'None positive',
@@ -137,6 +138,7 @@ export const dashboard = {
     infestation: 'Infestation',
     visits: 'Visits',
     week: 'Week {{weekNumber}} of {{year}}',
+    provisionalNote: '* Provisional: some samples have no result.',
   },
   containerTypes: {
     title: 'Positive deposits by category (ITR)',

@@ -104,6 +104,7 @@ export const dashboard: Translations['dashboard'] = {
     noSurvey: 'Sem levantamento',
     surveysOnly: 'As barras coloridas contam só os levantamentos: LI, LI+T e LIRAa.',
   },
+  provisionalLabel: 'provisório',
   provisional_one: 'Provisório: {{count}} amostra sem resultado',
   provisional_other: 'Provisório: {{count, integer}} amostras sem resultado',
   positive_zero: 'Nenhum positivo',
@@ -139,6 +140,7 @@ export const dashboard: Translations['dashboard'] = {
     infestation: 'Infestação',
     visits: 'Visitas',
     week: 'Semana {{weekNumber}} de {{year}}',
+    provisionalNote: '* Provisório: há amostras sem resultado.',
   },
   containerTypes: {
     title: 'Depósitos positivos por tipo (ITR)',

@@ -5,6 +5,7 @@ import {formatPercentage} from '../../../../i18n/numberFormats';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {Touchable} from '../../../../shared/components/ui/Touchable';
 import {useLanguage} from '../../../../shared/hooks/useLanguage';
+import {joinDetails} from '../../../../shared/utils/text';
 import {getRiskTone} from '../../utils/riskAppearances';
 import {BarFigure} from '../BarFigure';
 import {ExpandableRows} from '../ExpandableRows';
@@ -39,7 +40,10 @@ export function NeighbourhoodRankingCard({
           valueText={formatPercentage(value, language)}
           segments={[{value: value ?? 0, tone: getRiskTone(area.riskLevel)}]}
           total={maxIndex}
-          detail={t('dashboard.ranking.detail', {positiveCount, count: inspectedCount})}
+          detail={joinDetails([
+            t('dashboard.ranking.detail', {positiveCount, count: inspectedCount}),
+            area.isProvisional && t('dashboard.provisionalLabel'),
+          ])}
           pill={value !== null && <RiskPill riskLevel={area.riskLevel} />}
         />
       </Touchable>

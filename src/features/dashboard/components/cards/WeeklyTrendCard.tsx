@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Language} from '../../../../domain/codes';
 import {getRatedIndex, type WeeklyIndicators} from '../../../../domain/indicators/breakdowns';
 import {formatInteger, formatPercentage} from '../../../../i18n/numberFormats';
 import {ColumnChart, type ChartColumn} from '../../../../shared/components/ui/ColumnChart';
 import {SegmentedControl} from '../../../../shared/components/ui/SegmentedControl';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {useLanguage} from '../../../../shared/hooks/useLanguage';
+import {joinDetails} from '../../../../shared/utils/text';
 import {tones} from '../../../../theme';
 import {getRiskTone} from '../../utils/riskAppearances';
 import {Footnote} from '../Footnote';
@@ -21,37 +21,32 @@ interface WeeklyTrendCardProps {
   hasMixedActivities: boolean;
 }
 
-function getBar(
-  indicators: WeeklyIndicators,
-  measure: Measure,
-  language: Language,
-): Pick<ChartColumn, 'value' | 'valueText' | 'color'> {
-  if (measure === 'visits') {
-    return {
-      value: indicators.visitCount,
-      valueText: formatInteger(indicators.visitCount, language),
-    };
-  }
-  const {value} = getRatedIndex(indicators);
-  const color = tones[getRiskTone(indicators.riskLevel)].solid;
-  return {value: value ?? 0, valueText: formatPercentage(value, language), color};
-}
-
 export function WeeklyTrendCard({weeks, hasMixedActivities}: WeeklyTrendCardProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const [measure, setMeasure] = useState<Measure>('infestation');
   const title = t('dashboard.trend.title');
+  const chartedWeeks = weeks.slice(-MAX_WEEK_COUNT);
   const lastYear = weeks.at(-1)?.week.year;
+  const isIndexChart = measure === 'infestation';
 
   function createColumn(indicators: WeeklyIndicators): ChartColumn {
     const {startDate, weekNumber, year} = indicators.week;
-    const bar = getBar(indicators, measure, language);
+    const infestationIndex = getRatedIndex(indicators).value;
+    const isProvisional = isIndexChart && indicators.isProvisional;
+    const valueText = isIndexChart
+      ? formatPercentage(infestationIndex, language)
+      : formatInteger(indicators.visitCount, language);
     return {
-      ...bar,
       key: startDate,
       label: year === lastYear ? String(weekNumber) : `${weekNumber}/${String(year).slice(-2)}`,
-      accessibilityLabel: `${t('dashboard.trend.week', {weekNumber, year})}: ${bar.valueText}`,
+      value: isIndexChart ? (infestationIndex ?? 0) : indicators.visitCount,
+      valueText: isProvisional ? `${valueText}*` : valueText,
+      color: isIndexChart ? tones[getRiskTone(indicators.riskLevel)].solid : undefined,
+      accessibilityLabel: joinDetails([
+        `${t('dashboard.trend.week', {weekNumber, year})}: ${valueText}`,
+        isProvisional && t('dashboard.provisionalLabel'),
+      ]),
     };
   }
 
@@ -63,10 +58,11 @@ export function WeeklyTrendCard({weeks, hasMixedActivities}: WeeklyTrendCardProp
         value={measure}
         onChange={setMeasure}
       />
-      <ColumnChart isTimeSeries columns={weeks.slice(-MAX_WEEK_COUNT).map(createColumn)} />
-      {hasMixedActivities && measure === 'infestation' && (
-        <Footnote>{t('dashboard.risk.surveysOnly')}</Footnote>
+      <ColumnChart isTimeSeries columns={chartedWeeks.map(createColumn)} />
+      {isIndexChart && chartedWeeks.some(week => week.isProvisional) && (
+        <Footnote>{t('dashboard.trend.provisionalNote')}</Footnote>
       )}
+      {isIndexChart && hasMixedActivities && <Footnote>{t('dashboard.risk.surveysOnly')}</Footnote>}
     </SurfaceCard>
   );
 }
