@@ -96,8 +96,8 @@ async function readWeeklySummaryTotals(database: Database) {
     eliminatedDepositCount: Number(boxes['[35] Deposits eliminated']),
     tubeCount: Number(boxes['[23] Samples collected']),
     treatedDepositCount: Number(boxes['[38] Deposits treated']),
-    larvicideGrams: Number(boxes['[37] Qty (grams)']),
-    adulticideLoads: Number(boxes['[43] Qty (loads)']),
+    larvicideGrams: Number(boxes['[37] Quantity (grams)']),
+    adulticideLoads: Number(boxes['[43] Quantity (loads)']),
   };
 }
 
