@@ -40,6 +40,15 @@ defineScreenshots('work day form', async ({preview, t, captureState, captureAllW
   await preview.pressButton(t('workDays.join.confirm'));
   await expect(preview.getText(t('workDays.detail.totals'))).toBeVisible();
   await captureState('work-day-joined');
+
+  await preview.pressButton(t('workDays.detail.addVisit'));
+  await preview.enterText(t('properties.list.search'), 'Rua da Lua, 7');
+  await expect(preview.getText(t('properties.picker.emptyMessage'))).toBeVisible();
+  await captureState('work-day-add-visit-no-match');
+
+  await preview.pressButton(t('properties.list.register'));
+  await expect(preview.getButton(t('properties.form.saveAndVisit'))).toBeVisible();
+  await captureState('work-day-register-property');
 });
 
 defineScreenshots('work day detail', async ({preview, t, captureState, captureAllWidths}) => {

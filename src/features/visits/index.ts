@@ -3,5 +3,6 @@ import {VisitFormScreen} from './screens/VisitFormScreen';
 
 export {DraftBanner} from './components/DraftBanner';
 export {useSavedVisitToast} from './hooks/useSavedVisitToast';
+export {useVisitDeletion} from './hooks/useVisitDeletion';
 
 export const visitScreens: ScreenRegistry = {VisitForm: VisitFormScreen};

@@ -25,8 +25,12 @@ export type RouteParams = {
   WorkDayDetail: {workDayId: string};
   Properties: {filter?: 'TO_RECOVER'} | undefined;
   PropertyDetail: {propertyId: string};
-  /** Edits the property with `propertyId`, or registers a new one that starts from `prefill`. */
-  PropertyForm: {propertyId?: string; prefill?: Partial<PropertyFormValues>} | undefined;
+  /**
+   * Edits the property with `propertyId`, or registers a new one that starts from `prefill`.
+   * Its visit goes to `workDayId`, which defaults to the current work day.
+   */
+  PropertyForm:
+    {propertyId?: string; prefill?: Partial<PropertyFormValues>; workDayId?: string} | undefined;
   /** `isNewProperty` makes Undo also delete the property, which the same press registered. */
   VisitForm: VisitTarget & {isNewProperty?: boolean};
   LabResults: undefined;

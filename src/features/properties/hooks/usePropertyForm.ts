@@ -30,7 +30,8 @@ interface PropertyFormController {
 }
 
 export function usePropertyForm(data: PropertyFormData): PropertyFormController {
-  const {storedProperty, initialValues, draftId, isResumed, previousVisitSavedAt} = data;
+  const {storedProperty, targetWorkDay, initialValues, draftId, isResumed, previousVisitSavedAt} =
+    data;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {requestConfirmation, showToast} = useFeedback();
@@ -68,7 +69,7 @@ export function usePropertyForm(data: PropertyFormData): PropertyFormController 
       if (duplicate && !(await confirmDuplicate())) {
         throw new CancellationError();
       }
-      const workDay = await findCurrentWorkDay(database, toLocalDate(now));
+      const workDay = targetWorkDay ?? (await findCurrentWorkDay(database, toLocalDate(now)));
       const input = {propertyId, values, location: readLocation(), draftId};
       return {property: await savePropertyForm(database, input, now), workDay, nextStep};
     },
@@ -93,7 +94,11 @@ export function usePropertyForm(data: PropertyFormData): PropertyFormController 
     if (!storedProperty) {
       closeDraft();
     }
-    navigation.replace('PropertyDetail', {propertyId});
+    if (targetWorkDay) {
+      navigation.replace('VisitForm', {propertyId, workDayId: targetWorkDay.id});
+    } else {
+      navigation.replace('PropertyDetail', {propertyId});
+    }
   }
 
   return {

@@ -52,7 +52,10 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
     readLocation,
     getTitle: () => formatStreetAddress(property),
   });
-  const {confirmDeletion} = useVisitDeletion(visitId, closeDraft);
+  const {confirmDeletion} = useVisitDeletion(() => {
+    closeDraft();
+    navigation.goBack();
+  });
   const {showSavedVisitToast} = useSavedVisitToast();
 
   // The form can still be pressed while it slides out.
@@ -87,7 +90,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
     form,
     submitForm: form.handleSubmit(saveValues),
     isSaving: saveAction.isRunning,
-    confirmDeletion,
+    confirmDeletion: () => confirmDeletion(visitId),
     refreshLocation: locationWatch.refreshLocation,
   };
 }

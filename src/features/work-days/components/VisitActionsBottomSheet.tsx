@@ -7,6 +7,7 @@ import {BottomSheet} from '../../../shared/components/overlay/BottomSheet';
 import {PropertyPickerBottomSheet} from '../../../shared/components/records/PropertyPickerBottomSheet';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
+import {useVisitDeletion} from '../../visits';
 import type {VisitActions} from '../hooks/useVisitActions';
 import {WorkDayPickerBottomSheet} from './WorkDayPickerBottomSheet';
 
@@ -18,10 +19,11 @@ interface VisitActionsBottomSheetProps {
 /** The menu of the selected visit, or the picker that one of its entries opened. */
 export function VisitActionsBottomSheet({
   workDay,
-  actions: {selection, setSelection, moveVisitTo, requestVisitDeletion},
+  actions: {selection, setSelection, moveVisitTo},
 }: VisitActionsBottomSheetProps): ReactElement | null {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
+  const {confirmDeletion} = useVisitDeletion();
   if (!selection) {
     return null;
   }
@@ -48,6 +50,7 @@ export function VisitActionsBottomSheet({
     case 'PROPERTY_PICKER':
       return (
         <PropertyPickerBottomSheet
+          workDay={workDay}
           onSelect={property => moveVisitTo(visit, {propertyId: property.id})}
           onClose={closeBottomSheet}
         />
@@ -97,7 +100,7 @@ export function VisitActionsBottomSheet({
               icon="trash-outline"
               tone="danger"
               title={t('visits.deletion.action')}
-              onPress={() => closeAndRun(() => requestVisitDeletion(visit))}
+              onPress={() => closeAndRun(() => confirmDeletion(visit.id))}
             />
           </ScrollView>
         </BottomSheet>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deleteVisit, moveVisit} from '../../../database/repositories/visitRepository';
+import {moveVisit} from '../../../database/repositories/visitRepository';
 import type {Visit, VisitWithProperty} from '../../../domain/records';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useFeedback} from '../../../shared/hooks/useFeedback';
@@ -16,12 +16,11 @@ export interface VisitActions {
   selection: VisitSelection | null;
   setSelection(selection: VisitSelection | null): void;
   moveVisitTo(visit: Visit, target: MoveTarget): Promise<void>;
-  requestVisitDeletion(visit: Visit): Promise<void>;
 }
 
 export function useVisitActions(): VisitActions {
   const {t} = useTranslation();
-  const {requestConfirmation, showToast} = useFeedback();
+  const {showToast} = useFeedback();
   const [selection, setSelection] = useState<VisitSelection | null>(null);
   const errorTitle = t('workDays.visitActions.moveErrorTitle');
 
@@ -31,9 +30,6 @@ export function useVisitActions(): VisitActions {
       moveVisit(database, {visitId: visit.id, ...target}, now),
     {errorTitle, onSuccess: (_result, {visit}) => offerUndo(visit)},
   );
-  const deleteAction = useDatabaseMutation(deleteVisit, {
-    onSuccess: () => showToast({kind: 'success', message: t('visits.deletion.done')}),
-  });
 
   function offerUndo({id: visitId, workDayId, propertyId}: Visit): void {
     showToast({
@@ -46,23 +42,9 @@ export function useVisitActions(): VisitActions {
     });
   }
 
-  async function requestVisitDeletion(visit: Visit): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title: t('visits.deletion.title'),
-      message: t('visits.deletion.message'),
-      confirmLabel: t('common.actions.delete'),
-    });
-    if (isConfirmed) {
-      await deleteAction.runAction(visit.id);
-    }
-  }
-
   return {
     selection,
     setSelection,
     moveVisitTo: (visit, target) => moveAction.runAction({visit, target}),
-    requestVisitDeletion,
   };
 }

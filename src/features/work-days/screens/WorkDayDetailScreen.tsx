@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {loadWorkDayDetail} from '../../../database/repositories/workDayDetailRepository';
+import {parseSearchedAddress} from '../../../domain/properties/searchText';
 import {formatDate} from '../../../i18n/dateFormats';
 import {QueryScreen} from '../../../shared/components/layout/QueryScreen';
 import {Screen} from '../../../shared/components/layout/Screen';
@@ -24,6 +25,12 @@ export function WorkDayDetailScreen({
   const query = useDatabaseQuery(['workDayDetail', workDayId], database =>
     loadWorkDayDetail(database, workDayId),
   );
+
+  function openPropertyForm(searchText: string): void {
+    setIsPickingProperty(false);
+    navigation.navigate('PropertyForm', {workDayId, prefill: parseSearchedAddress(searchText)});
+  }
+
   return (
     <QueryScreen title={t('workDays.title')} query={query}>
       {detail => (
@@ -52,7 +59,9 @@ export function WorkDayDetailScreen({
           <WorkDayVisitList detail={detail} />
           {isPickingProperty && (
             <PropertyPickerBottomSheet
+              workDay={detail.workDay}
               onSelect={({id}) => navigation.navigate('VisitForm', {workDayId, propertyId: id})}
+              onRegister={openPropertyForm}
               onClose={() => setIsPickingProperty(false)}
             />
           )}

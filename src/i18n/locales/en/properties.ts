@@ -49,7 +49,10 @@ export const properties = {
       message: 'Deactivate a property that no longer exists. Its visits are kept.',
     },
   },
-  picker: {title: 'Choose a property', emptyMessage: 'Register it in Properties first.'},
+  picker: {
+    title: 'Choose a property',
+    emptyMessage: 'Check the address, or register the property.',
+  },
   bar: {
     headings: {
       UNVISITED: 'Next property',

@@ -50,7 +50,7 @@ export const properties: Translations['properties'] = {
       message: 'Desative o imóvel que deixou de existir. As visitas dele ficam guardadas.',
     },
   },
-  picker: {title: 'Escolha o imóvel', emptyMessage: 'Cadastre primeiro na tela Imóveis.'},
+  picker: {title: 'Escolha o imóvel', emptyMessage: 'Confira o endereço ou cadastre o imóvel.'},
   bar: {
     headings: {
       UNVISITED: 'Próximo imóvel',

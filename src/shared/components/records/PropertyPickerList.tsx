@@ -4,12 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {findMatchingProperties} from '../../../database/repositories/propertyListRepository';
 import {findLatestWorkDay} from '../../../database/repositories/workDayRepository';
 import {formatStreetAddress} from '../../../domain/addresses';
-import type {Property} from '../../../domain/records';
+import type {Property, WorkDay} from '../../../domain/records';
 import {spacing} from '../../../theme';
 import {useDatabasePages} from '../../hooks/useDatabasePages';
 import {useToday} from '../../hooks/useToday';
 import {joinDetails} from '../../utils/text';
 import {VirtualList} from '../layout/VirtualList';
+import {ActionButton} from '../ui/ActionButton';
 import {CenteredMessage} from '../ui/CenteredMessage';
 import {Divider} from '../ui/Divider';
 import {ListRow} from '../ui/ListRow';
@@ -18,21 +19,30 @@ import {SearchField} from '../ui/SearchField';
 import {PROPERTY_TYPE_ICONS} from './propertyTypeIcons';
 
 interface PropertyPickerListProps {
+  workDay?: WorkDay;
   onSelect(property: Property): void;
+  onRegister?(searchText: string): void;
 }
 
-export function PropertyPickerList({onSelect}: PropertyPickerListProps): ReactElement {
+export function PropertyPickerList({
+  workDay,
+  onSelect,
+  onRegister,
+}: PropertyPickerListProps): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
   const [searchText, setSearchText] = useState('');
-  const query = useDatabasePages(['propertyPicker', searchText, today], async (database, range) => {
-    const latestWorkDay = await findLatestWorkDay(database, today);
-    return findMatchingProperties(
-      database,
-      {searchText, filter: 'ALL', today, latestWorkDay, currentBlock: null},
-      range,
-    );
-  });
+  const query = useDatabasePages(
+    ['propertyPicker', searchText, today, workDay?.id],
+    async (database, range) => {
+      const latestWorkDay = workDay ?? (await findLatestWorkDay(database, today));
+      return findMatchingProperties(
+        database,
+        {searchText, filter: 'ALL', today, latestWorkDay, currentBlock: null},
+        range,
+      );
+    },
+  );
 
   function renderProperty({item: property}: {item: Property}): ReactElement {
     return (
@@ -56,6 +66,14 @@ export function PropertyPickerList({onSelect}: PropertyPickerListProps): ReactEl
           value={searchText}
           onChange={setSearchText}
         />
+        {onRegister && (
+          <ActionButton
+            label={t('properties.list.register')}
+            icon="add"
+            variant="secondary"
+            onPress={() => onRegister(searchText)}
+          />
+        )}
       </View>
       <QueryContent query={query}>
         {properties =>
@@ -81,5 +99,5 @@ export function PropertyPickerList({onSelect}: PropertyPickerListProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  search: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });
