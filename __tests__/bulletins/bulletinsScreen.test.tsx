@@ -62,11 +62,12 @@ describe('the list', () => {
 
 describe('the outdated filter', () => {
   async function renderOutdatedOnly() {
-    await renderTwoAgents();
+    const app = await renderTwoAgents();
     const [ownButton] = screen.getAllByRole('button', {name: GENERATE_FAD01});
     await triggerEvent(() => fireEvent.press(ownButton));
     await editFirstVisit();
     await pressControl('checkbox', 'Outdated · 1');
+    return app;
   }
 
   it('hides the other work days', async () => {
@@ -83,6 +84,17 @@ describe('the outdated filter', () => {
     await pressButton('Show all bulletins');
 
     expect(await screen.findByText('Centro · LI+T')).toBeOnTheScreen();
+  });
+
+  it('does not offer a first work day while the whole list loads', async () => {
+    const {services} = await renderOutdatedOnly();
+    await pressButton(GENERATE_FAD01);
+    await screen.findByText('All up to date');
+    services.faults.add('READ_STALL');
+
+    await pressButton('Show all bulletins');
+
+    expect(screen.queryByText('No bulletins yet')).not.toBeOnTheScreen();
   });
 });
 

@@ -103,6 +103,21 @@ it('is outdated by a lab result', async () => {
   expect(await listOutdatedKinds(database)).toEqual(['FAD01']);
 });
 
+it('is outdated when only the albopictus result changes', async () => {
+  const database = await openTestDatabase(SEED_DATA);
+  const result = {isPositive: true, hasAlbopictus: false};
+  await saveLabResult(database, {sampleId: SAMPLE.id, result}, TEST_NOW);
+  await generateBulletin(database, 'LIRAA');
+
+  await saveLabResult(
+    database,
+    {sampleId: SAMPLE.id, result: {...result, hasAlbopictus: true}},
+    TEST_NOW,
+  );
+
+  expect(await listOutdatedKinds(database)).toEqual(['LIRAA']);
+});
+
 it.each([
   ['from', {visitId: VISIT.id, workDayId: OTHER_WORK_DAY.id}],
   ['to', {visitId: OTHER_VISIT.id, workDayId: WORK_DAY.id}],
