@@ -112,3 +112,17 @@ describe('a listed property and a registered one with the same address', () => {
     expect(plan.notices).toMatchObject([{kind: 'DUPLICATE_ADDRESS', recordId: property.id}]);
   });
 });
+
+it('does not replace a listed property whose visit is outside the local snapshot', async () => {
+  const list = buildPropertyListSource([{number: 's/n'}, {number: 's/n'}]);
+  const [localRecords, agentRecords] = list.derivedRecords.properties.map((listed, index) => {
+    const workDay = buildWorkDay({agentName: `Agent ${index}`});
+    const visits = [buildVisit({propertyId: listed.id, workDayId: workDay.id})];
+    return {properties: [listed], workDays: [workDay], visits};
+  });
+  const database = await openTestDatabase(localRecords);
+
+  await importSources(database, buildSource(agentRecords));
+
+  expect(await countLiveRecords(database)).toMatchObject({properties: 2, visits: 2});
+});

@@ -16,7 +16,7 @@ interface DatabaseRestore {
   resetAction: AsyncAction<void>;
 }
 
-/** The two ways past an unreadable database. `onReplaced` runs once a new database may exist. */
+/** The actions that replace an unreadable database. `onReplaced` runs once a new one may exist. */
 export function useDatabaseRestore(onReplaced: () => void): DatabaseRestore {
   const {t} = useTranslation();
   const language = useLanguage();

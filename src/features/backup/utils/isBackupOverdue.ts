@@ -13,10 +13,10 @@ export function isBackupOverdue(
   lastBackupAt: Timestamp | null,
   now: Timestamp,
 ): Promise<boolean> {
-  // A backup made while the clock was ahead must not silence the reminder until that date.
+  // A backup made while the clock was ahead must not suppress the reminder until that date.
   const isBackupKnown = lastBackupAt !== null && !isFutureDated(lastBackupAt, now);
   return hasChangeBetween(database, {
-    // Imported spreadsheet rows are dated at the epoch, but are not old work.
+    // Unedited derived records have an `updatedAt` near 0, but are not old work.
     start: isBackupKnown ? lastBackupAt : MAX_UNEDITED_UPDATED_AT,
     end: now - REMINDER_AGE_DAYS * millisecondsInDay,
   });

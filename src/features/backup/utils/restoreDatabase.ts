@@ -6,7 +6,7 @@ import {scaleProgress, type ProgressReporter} from '../../../shared/utils/progre
 
 const PLAN_FRACTION = 0.2;
 
-/** Sets the unreadable database aside and fills a new one from `backup`. It leaves that closed. */
+/** Renames the unreadable database, then creates a new one from `backup` and closes it. */
 export async function restoreDatabase(
   services: StorageServices,
   backup: ImportSource,

@@ -7,7 +7,7 @@ import type {AsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {isAwaitingBlock, type MergePreview} from '../utils/loadMergePreview';
 
-/** True for a file with only a header or only invalid rows. */
+/** True when every row of the files is invalid. */
 function isPlanEmpty({mergedRecords, settingsToRestore}: MergePlan): boolean {
   return !settingsToRestore && Object.values(mergedRecords).every(({size}) => size === 0);
 }
