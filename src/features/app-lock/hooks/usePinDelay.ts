@@ -16,6 +16,11 @@ export function usePinDelay(): number {
   const [remainingSeconds, setRemainingSeconds] = useState(0);
   const clearAction = useDatabaseMutation(clearPinDelay);
   const finishDelay = useEffectEvent(() => clearAction.runAction());
+  const updateSeconds = useEffectEvent((seconds: number) => {
+    if (seconds !== remainingSeconds) {
+      setRemainingSeconds(seconds);
+    }
+  });
 
   useEffect(() => {
     if (pendingPinDelayMs === 0) {
@@ -26,7 +31,7 @@ export function usePinDelay(): number {
 
     function updateCountdown(): void {
       const remainingMs = Math.max(0, deadlineMs - clock.getMonotonicMs());
-      setRemainingSeconds(Math.ceil(remainingMs / 1000));
+      updateSeconds(Math.ceil(remainingMs / 1000));
       if (remainingMs === 0) {
         clearInterval(timer);
         finishDelay();
