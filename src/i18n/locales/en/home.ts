@@ -13,7 +13,7 @@ export const home = {
   },
   noVisits: 'No visits yet today.',
   startWorkDay: 'Start your work day',
-  anotherWorkDay: 'Another day',
+  anotherWorkDay: 'Other day',
   openAnotherWorkDay: 'Open another work day',
   switch: 'Switch',
   switched: 'New visits go to {{name}}',
