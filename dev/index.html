@@ -40,6 +40,11 @@
       .phone * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
+      .phone div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .panel {
         display: grid;
         gap: 12px;
