@@ -5,7 +5,7 @@ import {
   type DepositCategory,
   type PropertyType,
 } from '../codes';
-import type {VisitWithProperty} from '../records';
+import type {Visit, VisitWithProperty} from '../records';
 import {
   countEliminatedDeposits,
   countInspectedDeposits,
@@ -40,6 +40,10 @@ export interface VisitTotals extends ProductTotals {
   visitedBlocks: string[];
 }
 
+export function isVisitTreated(visit: Pick<Visit, 'treatment'>): boolean {
+  return hasLarvicideApplied(visit) || hasAdulticideApplied(visit);
+}
+
 export function computeVisitTotals(visits: readonly VisitWithProperty[]): VisitTotals {
   const inspectedVisits = visits.filter(visit => !isVisitPending(visit));
   const samples = visits.flatMap(visit => visit.samples);
@@ -57,9 +61,7 @@ export function computeVisitTotals(visits: readonly VisitWithProperty[]): VisitT
     recoveredVisitCount: inspectedVisits.filter(visit => visit.visitType === 'RECOVERY').length,
     larvicideVisitCount: visits.filter(hasLarvicideApplied).length,
     adulticideVisitCount: visits.filter(hasAdulticideApplied).length,
-    treatedVisitCount: visits.filter(
-      visit => hasLarvicideApplied(visit) || hasAdulticideApplied(visit),
-    ).length,
+    treatedVisitCount: visits.filter(isVisitTreated).length,
     sampleCount: samples.length,
     sampleCountByCategory: sumByCode(DEPOSIT_CATEGORIES, samples, sample => sample.depositCategory),
     tubeCount: countTubes(samples),

@@ -7,7 +7,7 @@ import {createColumn, createListColumn} from '../html/columns';
 import {createSummaryTable} from '../html/tables';
 import {limitProducts} from '../limitProducts';
 
-/** A weight here is about a pixel. Past this, the products and blocks take a band of their own. */
+/** One unit of `weight` is about 1 px. Above this sum, `listTables` move to a second band. */
 const MAX_BAND_WEIGHT = 1020;
 const MAX_SHORT_BLOCK_LIST_LENGTH = 26;
 

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Treatment, Visit} from '../../../domain/records';
 import {computeProductTotals, getProductKey} from '../../../domain/totals/computeProductTotals';
-import type {VisitTotals} from '../../../domain/totals/computeVisitTotals';
+import {isVisitTreated, type VisitTotals} from '../../../domain/totals/computeVisitTotals';
 import {
   countEliminatedDeposits,
   hasAdulticideApplied,
@@ -75,9 +75,7 @@ export function createTreatmentGroup(
   t: TFunction,
 ): ColumnGroup {
   const counts = visits.map(visit => countEliminatedDeposits(visit) || null);
-  const marks = visits.map(visit =>
-    hasLarvicideApplied(visit) || hasAdulticideApplied(visit) ? 'X' : null,
-  );
+  const marks = visits.map(visit => (isVisitTreated(visit) ? 'X' : null));
   return {
     heading: t('forms.fad01.treatment'),
     columns: [

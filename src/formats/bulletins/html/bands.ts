@@ -10,7 +10,7 @@ export interface Panel {
   renderContent(width: number, language: Language): Markup;
 }
 
-/** Panels that stand side by side across a sheet. */
+/** One row of panels, as wide as the sheet. */
 export type Band = readonly Panel[];
 
 /** The borders and horizontal padding of `.field`. */

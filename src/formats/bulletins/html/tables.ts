@@ -12,7 +12,7 @@ import {renderTableHeader} from './tableHeader';
 /** Holds two lines of the smallest text, and a border. */
 export const MIN_ROW_HEIGHT = 17;
 
-/** The width of a cell that its content leaves free. */
+/** The borders and horizontal padding of a cell. */
 const CELL_INSET = 3;
 
 const BLANK_CELL = buildMarkup`<td></td>`;

@@ -17,7 +17,7 @@ interface ThresholdGaugeProps {
   value: number;
 }
 
-/** Hidden from screen readers: the figure and the pill beside it say the same. */
+/** Hidden from screen readers: IndexFigure and its pill already expose `value`. */
 export function ThresholdGauge({bands, value}: ThresholdGaugeProps): ReactElement {
   const markerPercent = Math.min(value / bands[bands.length - 1].end, 1) * 100;
   return (
