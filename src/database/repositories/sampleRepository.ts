@@ -11,6 +11,8 @@ import {toSample} from '../records/visitRecords';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 
+const NUMBER_PATTERN = /^\d+$/;
+
 export type SampleStatus = 'AWAITING' | 'EXAMINED';
 
 export interface SampleFilter {
@@ -39,12 +41,22 @@ export async function countSamplesAwaitingResult(database: Database): Promise<nu
 }
 
 /** A number matches only whole, so that tube 5 does not list each address that contains a 5. */
-function matchSearchWord(word: string): RawBuilder<boolean> {
-  return /^\d+$/.test(word)
+function matchesWord(word: string): RawBuilder<boolean> {
+  return NUMBER_PATTERN.test(word)
     ? sql`(${Number(word)} between tubeStart and tubeEnd
         or ltrim(sampleNumber, '0') = ltrim(${word}, '0')
         or instr(' ' || street || ' ' || number || ' ' || ifnull(complement, '') || ' ', ${` ${word} `}))`
     : sql`instr(searchText || ' ' || agentKey || ' ' || lower(sampleNumber), ${word})`;
+}
+
+/** Refers to no outer row, so SQLite evaluates it once and skips the scan for an unknown `word`. */
+function isKnownWord(word: string): RawBuilder<boolean> {
+  const tubeNumber = NUMBER_PATTERN.test(word) ? Number(word) : null;
+  return sql`(exists (
+      select 1 from samples
+      where ${tubeNumber} between tubeStart and tubeEnd or instr(lower(sampleNumber), ltrim(${word}, '0'))
+    ) or exists (select 1 from workDays where instr(agentKey, ${word}))
+    or exists (select 1 from properties where deletedAt is null and instr(searchText, ${word})))`;
 }
 
 /** Lists the samples that await a result oldest first, and the examined ones newest first. */
@@ -55,12 +67,11 @@ export async function listSamples(
 ): Promise<ListedSample[]> {
   const isAwaiting = status === 'AWAITING';
   const searchWords = normalizeText(searchText).match(/[^ ,]+/g) ?? [];
-  // SQLite keeps the order of cross joins. Most samples are examined, so their unfiltered list
+  // SQLite keeps the order of cross joins. Most samples are examined, so their list
   // starts from the newest work days and stops at the end of the page instead of sorting them all.
-  const tables =
-    isAwaiting || searchWords.length > 0
-      ? database.selectFrom('samples').crossJoin('visits').crossJoin('workDays')
-      : database.selectFrom('workDays').crossJoin('visits').crossJoin('samples');
+  const tables = isAwaiting
+    ? database.selectFrom('samples').crossJoin('visits').crossJoin('workDays')
+    : database.selectFrom('workDays').crossJoin('visits').crossJoin('samples');
   const rows = await tables
     .whereRef('visits.id', '=', 'samples.visitId')
     .whereRef('workDays.id', '=', 'visits.workDayId')
@@ -74,7 +85,7 @@ export async function listSamples(
         eb('samples.id', 'in', selectValues(retainedSampleIds)),
       ]),
     )
-    .where(({and}) => and(searchWords.map(matchSearchWord)))
+    .where(({and}) => and([...searchWords.map(isKnownWord), ...searchWords.map(matchesWord)]))
     .orderBy('date', isAwaiting ? 'asc' : 'desc')
     .orderBy('agentKey')
     .orderBy('tubeStart')
