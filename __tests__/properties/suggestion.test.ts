@@ -1,3 +1,4 @@
+import {findLatestVisit} from '../../src/database/repositories/coverageRepository';
 import {loadSuggestion} from '../../src/database/repositories/suggestionRepository';
 import type {Property, Visit, WorkDay} from '../../src/domain/records';
 import {buildProperty, buildWorkDay} from '../../test/factories';
@@ -15,7 +16,8 @@ async function suggestAfter(
   {properties = houses, workDay = today}: {properties?: Property[]; workDay?: WorkDay} = {},
 ) {
   const workDays = [workDay, yesterday, previousCycleDay];
-  return loadSuggestion(await openTestDatabase({properties, workDays, visits}), workDay);
+  const database = await openTestDatabase({properties, workDays, visits});
+  return loadSuggestion(database, workDay, await findLatestVisit(database, workDay));
 }
 
 describe('within a block', () => {

@@ -9,7 +9,7 @@ import type {Database} from '../tables';
 import {isInBlock, isInCycleActivity, isToRecover, PROPERTY_VISITS} from './propertyConditions';
 import {findLatestWorkDay} from './workDayRepository';
 
-interface LatestVisit extends Pick<Visit, 'id' | 'workDayId' | 'visitType'> {
+export interface LatestVisit extends Pick<Visit, 'id' | 'workDayId' | 'visitType'> {
   property: Property;
 }
 
@@ -19,9 +19,11 @@ export async function countPropertiesToRecover(
   today: LocalDate,
 ): Promise<number> {
   const workDay = await findLatestWorkDay(database, today);
-  if (!workDay) {
-    return 0;
-  }
+  return workDay ? countCycleRecoveries(database, workDay) : 0;
+}
+
+/** Counts the active properties that the agent of `workDay` has yet to recover in its cycle. */
+export async function countCycleRecoveries(database: Database, workDay: WorkDay): Promise<number> {
   const {propertyCount} = await database
     .selectFrom('properties')
     .select(({fn}) => fn.countAll<number>().as('propertyCount'))

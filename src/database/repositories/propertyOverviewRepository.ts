@@ -3,7 +3,7 @@ import type {Block} from '../../domain/properties/coverage';
 import {getSuggestedBlock, type Suggestion} from '../../domain/properties/suggestion';
 import type {WorkDay} from '../../domain/records';
 import type {Database} from '../tables';
-import {countPropertiesToRecover, findLatestVisit} from './coverageRepository';
+import {countCycleRecoveries, findLatestVisit} from './coverageRepository';
 import {findLastSavedProperty} from './propertyRepository';
 import {loadSuggestion, type SuggestionMode} from './suggestionRepository';
 import {findLatestWorkDay} from './workDayRepository';
@@ -28,12 +28,14 @@ export async function loadPropertyOverview(
   const latestWorkDay = await findLatestWorkDay(database, today);
   const latestVisit = latestWorkDay && (await findLatestVisit(database, latestWorkDay));
   const suggestion =
-    latestWorkDay?.date === today ? await loadSuggestion(database, latestWorkDay, mode) : null;
+    latestWorkDay?.date === today
+      ? await loadSuggestion(database, latestWorkDay, latestVisit, mode)
+      : null;
   const address = suggestion ? getSuggestedBlock(suggestion) : latestVisit?.property;
   return {
     today,
-    hasProperties: (await findLastSavedProperty(database)) !== null,
-    recoveryCount: await countPropertiesToRecover(database, today),
+    hasProperties: latestVisit !== null || (await findLastSavedProperty(database)) !== null,
+    recoveryCount: latestWorkDay ? await countCycleRecoveries(database, latestWorkDay) : 0,
     latestWorkDay,
     latestVisitId: latestVisit?.id ?? null,
     suggestion,

@@ -11,7 +11,7 @@ import {sql} from '../kysely';
 import {toProperty} from '../records/propertyRecords';
 import {toWorkDay} from '../records/workDayRecords';
 import type {Database} from '../tables';
-import {findLatestVisit} from './coverageRepository';
+import {findLatestVisit, type LatestVisit} from './coverageRepository';
 import {
   isInBlock,
   isInCycleActivity,
@@ -101,8 +101,16 @@ async function loadBlockSuggestion(
 }
 
 /** Stays in the block of the last normal visit until it is completed, then moves to the next. */
-async function suggestUnvisited(database: Database, workDay: WorkDay): Promise<Suggestion> {
-  const lastProperty = (await findLatestVisit(database, workDay, ['NORMAL']))?.property;
+async function suggestUnvisited(
+  database: Database,
+  workDay: WorkDay,
+  latestVisit: LatestVisit | null,
+): Promise<Suggestion> {
+  const normalVisit =
+    latestVisit?.visitType === 'RECOVERY'
+      ? await findLatestVisit(database, workDay, ['NORMAL'])
+      : latestVisit;
+  const lastProperty = normalVisit?.property;
   const isUnvisited = isToVisit(workDay, workDay.date);
   if (workDay.activity === 'PE') {
     const strategicPoint = await findNextInListOrder(database, workDay, lastProperty, isUnvisited);
@@ -123,27 +131,28 @@ async function suggestUnvisited(database: Database, workDay: WorkDay): Promise<S
     : {kind: 'EMPTY', reason: 'UNVISITED', completedBlock: lastProperty ?? null};
 }
 
-/** Returns the stop that follows the last visit of `workDay`. */
+/** Returns the suggestion that follows `latestVisit`, which comes from findLatestVisit. */
 export async function loadSuggestion(
   database: Database,
   workDay: WorkDay,
+  latestVisit: LatestVisit | null,
   mode: SuggestionMode = 'AUTOMATIC',
 ): Promise<Suggestion> {
   if (mode === 'UNVISITED' || workDay.activity === 'LIRAA') {
-    return suggestUnvisited(database, workDay);
+    return suggestUnvisited(database, workDay, latestVisit);
   }
-  const lastVisit = await findLatestVisit(database, workDay);
-  const isRecovering = lastVisit?.workDayId === workDay.id && lastVisit.visitType === 'RECOVERY';
+  const isRecovering =
+    latestVisit?.workDayId === workDay.id && latestVisit.visitType === 'RECOVERY';
   if (mode === 'RECOVERY' || (isRecovering && workDay.activity !== 'PE')) {
     const property = await findNextInListOrder(
       database,
       workDay,
-      isRecovering ? lastVisit.property : undefined,
+      isRecovering ? latestVisit.property : undefined,
       isAwaitingRecovery(workDay),
     );
     if (property || mode === 'RECOVERY') {
       return createSuggestion('RECOVERY', property);
     }
   }
-  return suggestUnvisited(database, workDay);
+  return suggestUnvisited(database, workDay, latestVisit);
 }

@@ -4,6 +4,7 @@ import {normalizeText} from '../../shared/utils/text';
 import {sql} from '../kysely';
 import {toSample} from '../records/visitRecords';
 import type {Database, VisitRow} from '../tables';
+import {NEWEST_VISIT_FIRST} from './propertyConditions';
 
 type DatedVisitRow = VisitRow & Pick<WorkDay, 'date' | 'cycle' | 'cycleYear' | 'activity'>;
 
@@ -19,10 +20,7 @@ export function listPropertyVisitRows(
     .select(['date', 'cycle', 'cycleYear', 'activity'])
     .where('propertyId', '=', propertyId)
     .where('visits.deletedAt', 'is', null)
-    .orderBy('date', 'desc')
-    .orderBy('entryTime', 'desc')
-    .orderBy('createdAt', 'desc')
-    .orderBy('visits.id', 'desc')
+    .orderBy(NEWEST_VISIT_FIRST)
     .execute();
 }
 

@@ -52,7 +52,10 @@ function indexFirstVisits(visits: readonly BlockVisit[]): Map<string, number> {
 }
 
 /** LIRAa and PE days visit scattered properties, so they do not show how a block is walked. */
-function selectPreviousWalk(visits: readonly BlockVisit[], current: CycleActivity): BlockVisit[] {
+function selectPreviousCycleVisits(
+  visits: readonly BlockVisit[],
+  current: CycleActivity,
+): BlockVisit[] {
   const earlierVisits = visits.filter(
     visit => compareCycles(visit, current) < 0 && !['LIRAA', 'PE'].includes(visit.activity),
   );
@@ -96,7 +99,7 @@ function predictProperty(
 }
 
 /**
- * Suggests the next stop in a block that has an unvisited property or a visit in `current`.
+ * Suggests the next property in a block that has an unvisited property or a visit in `current`.
  * `properties` is in list order, and `visits` holds all of their visits, the oldest first.
  */
 export function suggestInBlock(
@@ -111,7 +114,10 @@ export function suggestInBlock(
     properties.filter(property => visitPositions.has(property.id)),
     visitPositions,
   );
-  const route = sortByPosition(properties, indexFirstVisits(selectPreviousWalk(visits, current)));
+  const route = sortByPosition(
+    properties,
+    indexFirstVisits(selectPreviousCycleVisits(visits, current)),
+  );
   const lastIndex = route.indexOf(visitedProperties[visitedProperties.length - 1]);
 
   function isUnvisited(property: Property): boolean {

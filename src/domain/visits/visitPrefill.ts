@@ -1,17 +1,14 @@
 import type {VisitType} from '../codes';
-import type {Visit, WorkDay} from '../records';
+import {isSameCycleActivity, type CycleActivity} from '../properties/coverage';
+import type {Visit} from '../records';
 import {isVisitPending} from './visitMeasures';
-
-type CycleActivity = Pick<WorkDay, 'cycle' | 'cycleYear' | 'activity'>;
 
 /** `earlierVisits` holds the property's visits, newest first. */
 export function suggestVisitType(
   earlierVisits: ReadonlyArray<CycleActivity & Pick<Visit, 'visitType' | 'pendingStatus'>>,
-  {cycle, cycleYear, activity}: CycleActivity,
+  workDay: CycleActivity,
 ): VisitType {
-  const lastVisit = earlierVisits.find(
-    visit => visit.cycle === cycle && visit.cycleYear === cycleYear && visit.activity === activity,
-  );
+  const lastVisit = earlierVisits.find(visit => isSameCycleActivity(visit, workDay));
   if (!lastVisit) {
     return 'NORMAL';
   }
@@ -19,5 +16,5 @@ export function suggestVisitType(
     return 'RECOVERY';
   }
   // A strategic point is visited each fortnight, so its next visit is not a recovery again.
-  return activity === 'PE' ? 'NORMAL' : lastVisit.visitType;
+  return workDay.activity === 'PE' ? 'NORMAL' : lastVisit.visitType;
 }
