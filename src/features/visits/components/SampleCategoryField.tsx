@@ -36,22 +36,22 @@ export function SampleCategoryField({
   }
 
   return (
-    <LabeledField ref={field.containerRef} label={label} errorText={field.errorText}>
+    <LabeledField
+      ref={field.containerRef}
+      label={joinDetails([label, field.value && t(`terms.depositCategories.${field.value}`)])}
+      errorText={field.errorText}
+    >
       <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {categories.map(category => {
-          const isSelected = category === field.value;
-          const fullName = joinDetails([category, t(`terms.depositCategories.${category}`)]);
-          return (
-            <Chip
-              key={category}
-              role="radio"
-              label={isSelected && !isExpanded ? fullName : category}
-              accessibilityLabel={fullName}
-              isSelected={isSelected}
-              onPress={() => toggleCategory(category)}
-            />
-          );
-        })}
+        {categories.map(category => (
+          <Chip
+            key={category}
+            role="radio"
+            label={category}
+            accessibilityLabel={joinDetails([category, t(`terms.depositCategories.${category}`)])}
+            isSelected={category === field.value}
+            onPress={() => toggleCategory(category)}
+          />
+        ))}
         {categories.length < DEPOSIT_CATEGORIES.length && (
           <Chip label={t('visits.samples.otherCategories')} onPress={() => setIsExpanded(true)} />
         )}

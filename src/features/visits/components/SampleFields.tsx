@@ -10,13 +10,14 @@ import {SampleFieldset} from './SampleFieldset';
 
 interface SampleFieldsProps {
   otherSamples: readonly Sample[];
-  isSavedVisit: boolean;
+  /** False while the agent is at the property, because the lab has not seen the samples yet. */
+  canHaveResult: boolean;
   isDisabled: boolean;
 }
 
 export function SampleFields({
   otherSamples,
-  isSavedVisit,
+  canHaveResult,
   isDisabled,
 }: SampleFieldsProps): ReactElement {
   const {t} = useTranslation();
@@ -37,7 +38,7 @@ export function SampleFields({
         <SampleFieldset
           key={sampleKey}
           sampleIndex={sampleIndex}
-          isSavedVisit={isSavedVisit}
+          canHaveResult={canHaveResult}
           onCategoryChange={raiseInspectedCount}
           onRemove={() => removeSample(sampleIndex)}
           onSplit={() => splitSample(sampleIndex)}

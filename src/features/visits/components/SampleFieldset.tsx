@@ -16,7 +16,7 @@ const NUMBER_FIELDS = ['sampleNumber', 'tubeStart', 'tubeEnd'] as const;
 
 interface SampleFieldsetProps {
   sampleIndex: number;
-  isSavedVisit: boolean;
+  canHaveResult: boolean;
   onCategoryChange(category: DepositCategory | null): void;
   onRemove(): void;
   onSplit(): void;
@@ -24,7 +24,7 @@ interface SampleFieldsetProps {
 
 export function SampleFieldset({
   sampleIndex,
-  isSavedVisit,
+  canHaveResult,
   onCategoryChange,
   onRemove,
   onSplit,
@@ -49,14 +49,13 @@ export function SampleFieldset({
       </Columns>
       <RowErrors names={names} />
       <SampleSplitOffer sampleIndex={sampleIndex} onSplit={onSplit} />
-      <SampleCategoryField sampleIndex={sampleIndex} onChange={onCategoryChange} />
-      <SampleResultField
-        sampleIndex={sampleIndex}
-        isInitiallyExpanded={isSavedVisit}
-        trailing={
-          <IconButton icon="trash-outline" label={t('visits.samples.remove')} onPress={onRemove} />
-        }
-      />
+      <View style={styles.categoryRow}>
+        <View style={styles.category}>
+          <SampleCategoryField sampleIndex={sampleIndex} onChange={onCategoryChange} />
+        </View>
+        <IconButton icon="trash-outline" label={t('visits.samples.remove')} onPress={onRemove} />
+      </View>
+      {canHaveResult && <SampleResultField sampleIndex={sampleIndex} />}
     </View>
   );
 }
@@ -69,4 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  categoryRow: {flexDirection: 'row', alignItems: 'flex-end', marginRight: -spacing.sm},
+  category: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {useWatch} from 'react-hook-form';
+import {FormProvider, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {VisitFormSnapshot} from '../../../database/repositories/visitFormRepository';
@@ -19,46 +19,61 @@ import {VisitNotices} from './VisitNotices';
 import {VisitTypeField} from './VisitTypeField';
 
 interface VisitFieldsProps {
+  form: UseFormReturn<VisitFormValues>;
   snapshot: VisitFormSnapshot;
 }
 
-function VisitSections({snapshot}: VisitFieldsProps): ReactElement {
+function VisitSections({form, snapshot}: VisitFieldsProps): ReactElement {
   const {t} = useTranslation();
-  const {lastInspection, otherSamples, storedVisit} = snapshot;
-  const pendingStatus = useWatch<VisitFormValues, 'pendingStatus'>({name: 'pendingStatus'});
+  const {lastInspection, otherSamples, isNewVisitToday} = snapshot;
+  const pendingStatus = useWatch({control: form.control, name: 'pendingStatus'});
   const isPending = isVisitPending({pendingStatus});
   return (
-    <FormScrollView contentStyle={styles.content}>
-      <View style={styles.section}>
-        <VisitNotices snapshot={snapshot} />
-        <PendingStatusField previousTreatment={lastInspection?.treatment ?? null} />
-        <InlineStack>
-          <DateTimeField name="entryTime" label={t('visits.entryTime')} mode="time" isLabelHidden />
-          <VisitTypeField />
-        </InlineStack>
-        {isPending && (
-          <Banner icon="information-circle" tone="warning" message={t('visits.notices.pending')} />
-        )}
-      </View>
-      <View style={styles.section}>
-        <DepositTable previousCounts={lastInspection?.depositCounts ?? []} isDisabled={isPending} />
-      </View>
-      <View style={styles.section}>
-        <SampleFields
-          otherSamples={otherSamples}
-          isSavedVisit={storedVisit !== null}
-          isDisabled={isPending}
-        />
-      </View>
-      <View style={styles.section}>
-        <TreatmentFields
-          larvicideProducts={snapshot.larvicideProducts}
-          adulticideProducts={snapshot.adulticideProducts}
-          isDisabled={isPending}
-        />
-      </View>
-      <VisitFootnotes snapshot={snapshot} />
-    </FormScrollView>
+    <FormProvider {...form}>
+      <FormScrollView contentStyle={styles.content}>
+        <View style={styles.section}>
+          <VisitNotices snapshot={snapshot} />
+          <PendingStatusField previousTreatment={lastInspection?.treatment ?? null} />
+          <InlineStack>
+            <DateTimeField
+              name="entryTime"
+              label={t('visits.entryTime')}
+              mode="time"
+              isLabelHidden
+            />
+            <VisitTypeField />
+          </InlineStack>
+          {isPending && (
+            <Banner
+              icon="information-circle"
+              tone="warning"
+              message={t('visits.notices.pending')}
+            />
+          )}
+        </View>
+        <View style={styles.section}>
+          <DepositTable
+            previousCounts={lastInspection?.depositCounts ?? []}
+            isDisabled={isPending}
+          />
+        </View>
+        <View style={styles.section}>
+          <SampleFields
+            otherSamples={otherSamples}
+            canHaveResult={!isNewVisitToday}
+            isDisabled={isPending}
+          />
+        </View>
+        <View style={styles.section}>
+          <TreatmentFields
+            larvicideProducts={snapshot.larvicideProducts}
+            adulticideProducts={snapshot.adulticideProducts}
+            isDisabled={isPending}
+          />
+        </View>
+        <VisitFootnotes snapshot={snapshot} />
+      </FormScrollView>
+    </FormProvider>
   );
 }
 

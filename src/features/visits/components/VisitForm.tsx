@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {VisitFormSnapshot} from '../../../database/repositories/visitFormRepository';
 import {formatStreetAddress} from '../../../domain/addresses';
@@ -53,9 +52,7 @@ export function VisitForm({snapshot}: VisitFormProps): ReactElement {
       header={header}
       footer={<ActionButton label={t('visits.save')} isBusy={isSaving} onPress={submitForm} />}
     >
-      <FormProvider {...form}>
-        <VisitFields snapshot={snapshot} />
-      </FormProvider>
+      <VisitFields form={form} snapshot={snapshot} />
     </Screen>
   );
 }

@@ -36,7 +36,6 @@ export const visits = {
     otherCategories: 'Other',
     split: 'Tubes from different deposits? Split into {{sampleCount}} samples',
     labResult: 'Lab result',
-    enterLabResult: 'Enter lab result',
   },
   treatment: {
     title: 'Treatment',

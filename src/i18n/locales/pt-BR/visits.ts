@@ -38,7 +38,6 @@ export const visits: Translations['visits'] = {
     otherCategories: 'Outro',
     split: 'Tubitos de depósitos diferentes? Dividir em {{sampleCount}} amostras',
     labResult: 'Resultado do laboratório',
-    enterLabResult: 'Lançar resultado',
   },
   treatment: {
     title: 'Tratamento',
