@@ -171,6 +171,19 @@ describe('a predicted house', () => {
     ]);
   });
 
+  it('is deactivated again by Undo after a reactivation', async () => {
+    const properties = [...houses, buildProperty({number: '30', isActive: false})];
+    const {database} = await renderProperties({...visitedBlock, properties});
+    await enterText(NUMBER_LABEL, '30');
+    await pressButton('No deposits');
+
+    await pressButton('Undo');
+
+    expect((await listStoredProperties(database)).slice(2)).toMatchObject([
+      {number: '30', isActive: 0},
+    ]);
+  });
+
   it('is removed with its visit by Undo', async () => {
     const {database} = await renderProperties(visitedBlock);
     await pressButton('No deposits');

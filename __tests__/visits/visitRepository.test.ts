@@ -137,17 +137,18 @@ describe('deleting a visit', () => {
   });
 
   it.each([
-    [true, TEST_NOW],
-    [false, null],
-  ])(
-    'on Undo with isNewProperty %p, sets the property’s deletedAt to %p',
-    async (isNewProperty, deletedAt) => {
+    ['REGISTERED', {deletedAt: TEST_NOW}],
+    ['REACTIVATED', {deletedAt: null, isActive: false}],
+    [undefined, {deletedAt: null, isActive: true}],
+  ] as const)(
+    'on Undo with propertyChange %p, leaves the property as %j',
+    async (propertyChange, expectedProperty) => {
       const visit = buildPastVisit();
       const database = await openDatabaseWith(visit);
 
-      await undoVisit(database, {visitId: visit.id, property: HOUSE, isNewProperty}, TEST_NOW);
+      await undoVisit(database, {visitId: visit.id, property: HOUSE, propertyChange}, TEST_NOW);
 
-      expect(await findPropertiesByIds(database, [HOUSE.id])).toMatchObject([{deletedAt}]);
+      expect(await findPropertiesByIds(database, [HOUSE.id])).toMatchObject([expectedProperty]);
     },
   );
 });

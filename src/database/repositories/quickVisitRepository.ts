@@ -2,6 +2,7 @@ import type {PendingStatus} from '../../domain/codes';
 import type {Timestamp} from '../../domain/dates';
 import type {PropertyFormValues} from '../../domain/properties/propertySchema';
 import type {Property, RecordLocation, Visit} from '../../domain/records';
+import type {PropertyChange} from '../../domain/visits/VisitTarget';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 import {findPropertyByAddress, saveProperty, setPropertyActive} from './propertyRepository';
@@ -12,7 +13,7 @@ export type PropertyTarget = {property: Property} | {values: PropertyFormValues}
 
 export interface ResolvedProperty {
   property: Property;
-  isNewProperty: boolean;
+  propertyChange?: PropertyChange;
 }
 
 interface QuickVisitInput {
@@ -29,17 +30,21 @@ export async function resolveProperty(
   now: Timestamp,
 ): Promise<ResolvedProperty> {
   if ('property' in target) {
-    return {property: target.property, isNewProperty: false};
+    return target;
   }
   const {values} = target;
   const property = await findPropertyByAddress(database, values);
   if (!property) {
-    return {property: await saveProperty(database, {values, location}, now), isNewProperty: true};
+    return {
+      property: await saveProperty(database, {values, location}, now),
+      propertyChange: 'REGISTERED',
+    };
   }
   if (!property.isActive) {
     await setPropertyActive(database, {propertyId: property.id, isActive: true}, now);
+    return {property, propertyChange: 'REACTIVATED'};
   }
-  return {property, isNewProperty: false};
+  return {property};
 }
 
 /** Stores what the visit form would store if only its pending status were set. */
@@ -50,10 +55,10 @@ export function saveQuickVisit(
 ): Promise<ResolvedProperty & {visit: Visit}> {
   const {workDayId, pendingStatus, location} = input;
   return runInTransaction(database, async transaction => {
-    const {property, isNewProperty} = await resolveProperty(transaction, input, now);
+    const {property, propertyChange} = await resolveProperty(transaction, input, now);
     const visitTarget = {propertyId: property.id, workDayId};
     const {visitId, values} = await loadVisitForm(transaction, visitTarget, now);
     const visitInput = {...visitTarget, visitId, values: {...values, pendingStatus}, location};
-    return {property, isNewProperty, visit: await saveVisit(transaction, visitInput, now)};
+    return {property, propertyChange, visit: await saveVisit(transaction, visitInput, now)};
   });
 }

@@ -4,11 +4,11 @@ import {NO_LOCATION} from '../../domain/location';
 import type {Property, RecordLocation, Visit} from '../../domain/records';
 import {getVisitDraftId, restoreDraftValues} from '../../domain/visits/visitDraft';
 import type {VisitFormValues} from '../../domain/visits/visitSchema';
-import type {VisitTarget} from '../../domain/visits/VisitTarget';
+import type {PropertyChange, VisitTarget} from '../../domain/visits/VisitTarget';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
 import {deleteDraft, findDraft} from './draftRepository';
-import {deleteProperty} from './propertyRepository';
+import {deleteProperty, setPropertyActive} from './propertyRepository';
 import {coversNeighbourhood, listProducts} from './visitQueries';
 import {
   deleteVisit,
@@ -69,15 +69,17 @@ export function saveVisitForm(
 export interface NewVisit {
   visitId: string;
   property: Pick<Property, 'id' | 'number'>;
-  /** Whether the press that started the visit also registered the property. */
-  isNewProperty: boolean;
+  propertyChange?: PropertyChange;
 }
 
 export function undoVisit(database: Database, newVisit: NewVisit, now: Timestamp): Promise<void> {
+  const {visitId, property, propertyChange} = newVisit;
   return runInTransaction(database, async transaction => {
-    await deleteVisit(transaction, newVisit.visitId, now);
-    if (newVisit.isNewProperty) {
-      await deleteProperty(transaction, newVisit.property.id, now);
+    await deleteVisit(transaction, visitId, now);
+    if (propertyChange === 'REGISTERED') {
+      await deleteProperty(transaction, property.id, now);
+    } else if (propertyChange === 'REACTIVATED') {
+      await setPropertyActive(transaction, {propertyId: property.id, isActive: false}, now);
     }
   });
 }

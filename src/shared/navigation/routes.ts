@@ -1,7 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {PropertyFormValues} from '../../domain/properties/propertySchema';
-import type {VisitTarget} from '../../domain/visits/VisitTarget';
+import type {PropertyChange, VisitTarget} from '../../domain/visits/VisitTarget';
 import type {VisitFilter} from '../../domain/indicators/VisitFilter';
 
 export type WorkDayDestination =
@@ -31,8 +31,7 @@ export type RouteParams = {
    */
   PropertyForm:
     {propertyId?: string; prefill?: Partial<PropertyFormValues>; workDayId?: string} | undefined;
-  /** `isNewProperty` makes Undo also delete the property, which the same press registered. */
-  VisitForm: VisitTarget & {isNewProperty?: boolean};
+  VisitForm: VisitTarget & {propertyChange?: PropertyChange};
   LabResults: undefined;
   Bulletins: undefined;
   Dashboard: undefined;

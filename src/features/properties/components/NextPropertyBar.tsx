@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Suggestion} from '../../../domain/properties/suggestion';
 import type {WorkDay} from '../../../domain/records';
-import type {LocationWatch} from '../../../shared/hooks/useLocationWatch';
 import {useSuggestionActions} from '../hooks/useSuggestionActions';
 import {EmptySuggestionPanel} from './EmptySuggestionPanel';
 import {PredictedSuggestionPanel} from './PredictedSuggestionPanel';
@@ -13,7 +12,6 @@ interface NextPropertyBarProps {
   /** A change discards the number and type entered for a predicted property. */
   latestVisitId: string | null;
   dataVersion: number | null;
-  locationWatch: LocationWatch;
   canLeaveRecovery: boolean;
   onLeaveRecovery(): void;
 }
@@ -23,11 +21,10 @@ export function NextPropertyBar({
   workDay,
   latestVisitId,
   dataVersion,
-  locationWatch,
   canLeaveRecovery,
   onLeaveRecovery,
 }: NextPropertyBarProps): ReactElement {
-  const actions = useSuggestionActions(workDay.id, dataVersion, locationWatch);
+  const actions = useSuggestionActions(workDay.id, dataVersion);
   switch (suggestion.kind) {
     case 'REGISTERED':
       return (

@@ -1,11 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_TEXT_LENGTH} from '../../../config/limits';
 import type {PropertyFormValues} from '../../../domain/properties/propertySchema';
 import {inputStyles} from '../../../shared/components/form/inputStyles';
 import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {AppText} from '../../../shared/components/ui/AppText';
+import {AppTextInput} from '../../../shared/components/ui/AppTextInput';
 import {Icon} from '../../../shared/components/ui/Icon';
 import {Touchable} from '../../../shared/components/ui/Touchable';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
@@ -56,10 +57,9 @@ export function PredictedSuggestionPanel({
             </AppText>
           </InlineStack>
         </Touchable>
-        <TextInput
+        <AppTextInput
           aria-label={t('properties.bar.number')}
           placeholder={t('properties.bar.numberPlaceholder')}
-          placeholderTextColor={colors.placeholderText}
           value={values.number}
           onChangeText={number => setValues({...values, number})}
           maxLength={MAX_TEXT_LENGTH}

@@ -1,8 +1,7 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PropertyDetail} from '../../../database/repositories/propertyDetailRepository';
-import {isStrategicPointDue} from '../../../domain/properties/coverage';
 import {Screen} from '../../../shared/components/layout/Screen';
 import {ScreenHeader} from '../../../shared/components/layout/ScreenHeader';
 import {VirtualList} from '../../../shared/components/layout/VirtualList';
@@ -12,7 +11,6 @@ import {IconButton} from '../../../shared/components/ui/IconButton';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {RowGroup} from '../../../shared/components/ui/RowGroup';
 import {SectionHeading} from '../../../shared/components/ui/SectionHeading';
-import {useToday} from '../../../shared/hooks/useToday';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {spacing} from '../../../theme';
 import {usePropertyActions} from '../hooks/usePropertyActions';
@@ -23,12 +21,11 @@ interface PropertyDetailLayoutProps {
   detail: PropertyDetail;
 }
 
-export function PropertyDetailLayout({detail}: PropertyDetailLayoutProps): ReactElement {
-  const {property, history, canDelete} = detail;
+export const PropertyDetailLayout = memo(({detail}: PropertyDetailLayoutProps): ReactElement => {
+  const {property, history, canDelete, isDue} = detail;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const actions = usePropertyActions(property);
-  const isDue = isStrategicPointDue(property, history[0]?.date, useToday());
+  const actions = usePropertyActions(detail);
 
   const headerActions = (
     <>
@@ -94,7 +91,7 @@ export function PropertyDetailLayout({detail}: PropertyDetailLayoutProps): React
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {padding: spacing.lg},

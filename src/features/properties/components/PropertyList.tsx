@@ -1,5 +1,5 @@
 import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PropertySearch} from '../../../database/repositories/propertyListRepository';
@@ -13,8 +13,11 @@ import {BlockHeader} from './BlockHeader';
 import {PropertyListRow} from './PropertyListRow';
 import {RegisterAddressButton} from './RegisterAddressButton';
 
-/** Keeps the previous house in view above the suggestion, and a toast clear of it below. */
-const SUGGESTION_VIEW_POSITION = 0.5;
+/** One entry lies under the sticky header, and the other shows the previous property. */
+const ENTRY_COUNT_ABOVE_TARGET = 2;
+
+/** About one row on each side, because each keystroke in the search renders every drawn row. */
+const DRAW_DISTANCE = 80;
 
 const STICKY_HEADER_CONFIG = {useNativeDriver: false};
 
@@ -38,13 +41,16 @@ export function PropertyList({
   const {t} = useTranslation();
   const {searchText, filter, today, latestWorkDay, currentBlock} = search;
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const [hasLayout, setHasLayout] = useState(false);
   const entries = useMemo(() => insertBlockHeaders(items), [items]);
   const headerIndices = useMemo(
     () => entries.flatMap((entry, index) => (entry.kind === 'HEADER' ? index : [])),
     [entries],
   );
   const targetIndex = entries.findIndex(entry => entry.key === scrollTargetId);
+  const topIndex = Math.max(0, targetIndex - ENTRY_COUNT_ABOVE_TARGET);
+  const [initialTopIndex] = useState(topIndex);
+  const scrollKey = `${filter}:${topIndex}:${searchText}`;
+  const scrollKeyRef = useRef(scrollKey);
   const isCurrentBlockPartial =
     currentBlock !== null &&
     getBlockKey(items[items.length - 1].property) === getBlockKey(currentBlock);
@@ -56,32 +62,39 @@ export function PropertyList({
   }, [isCurrentBlockPartial, onEndReached, scrollTargetId, targetIndex]);
 
   useEffect(() => {
-    if (targetIndex < 0) {
-      listRef.current?.scrollToTop();
-    } else if (hasLayout) {
-      listRef.current?.scrollToIndex({index: targetIndex, viewPosition: SUGGESTION_VIEW_POSITION});
+    if (scrollKeyRef.current === scrollKey) {
+      return;
     }
-  }, [filter, hasLayout, searchText, targetIndex]);
+    scrollKeyRef.current = scrollKey;
+    if (topIndex === 0) {
+      listRef.current?.scrollToTop({animated: false});
+    } else {
+      listRef.current?.scrollToIndex({index: topIndex, animated: false});
+    }
+  }, [scrollKey, topIndex]);
 
-  function renderEntry({item: entry, target}: ListRenderItemInfo<ListEntry>): ReactElement {
-    return entry.kind === 'HEADER' ? (
-      // The sticky copy would make a screen reader announce the header twice.
-      <View aria-hidden={target === 'StickyHeader'}>
-        <BlockHeader
-          neighbourhood={entry.block.neighbourhood}
-          block={entry.block.block}
-          workDay={latestWorkDay}
+  const renderEntry = useCallback(
+    ({item: entry, target}: ListRenderItemInfo<ListEntry>) => {
+      return entry.kind === 'HEADER' ? (
+        // The sticky copy would make a screen reader announce the header twice.
+        <View aria-hidden={target === 'StickyHeader'}>
+          <BlockHeader
+            neighbourhood={entry.block.neighbourhood}
+            block={entry.block.block}
+            workDay={latestWorkDay}
+          />
+        </View>
+      ) : (
+        <PropertyListRow
+          item={entry.item}
+          today={today}
+          cycleActivity={latestWorkDay}
+          isSuggested={entry.key === suggestedPropertyId}
         />
-      </View>
-    ) : (
-      <PropertyListRow
-        item={entry.item}
-        today={today}
-        cycleActivity={latestWorkDay}
-        isSuggested={entry.key === suggestedPropertyId}
-      />
-    );
-  }
+      );
+    },
+    [latestWorkDay, suggestedPropertyId, today],
+  );
 
   return (
     <VirtualList
@@ -92,7 +105,8 @@ export function PropertyList({
       renderItem={renderEntry}
       stickyHeaderIndices={headerIndices}
       stickyHeaderConfig={STICKY_HEADER_CONFIG}
-      onLoad={() => setHasLayout(true)}
+      drawDistance={DRAW_DISTANCE}
+      initialScrollIndex={initialTopIndex || undefined}
       onEndReached={onEndReached}
       ListFooterComponent={
         <View style={styles.footer}>

@@ -3,18 +3,15 @@ import {useTranslation} from 'react-i18next';
 import type {PropertyOverview} from '../../../database/repositories/propertyOverviewRepository';
 import {Screen} from '../../../shared/components/layout/Screen';
 import {ScreenHeader} from '../../../shared/components/layout/ScreenHeader';
-import {CurrentLocationPill} from '../../../shared/components/location/CurrentLocationPill';
-import {QueryContent} from '../../../shared/components/ui/QueryContent';
 import {SearchField} from '../../../shared/components/ui/SearchField';
-import {useLocationWatch} from '../../../shared/hooks/useLocationWatch';
-import {usePropertyList} from '../hooks/usePropertyList';
 import type {OverviewControls} from '../hooks/usePropertyOverview';
-import {EmptyListMessage} from './EmptyListMessage';
+import {useSearchText} from '../hooks/useSearchText';
 import {NewPropertyButton} from './NewPropertyButton';
 import {NextPropertyBar} from './NextPropertyBar';
 import {OpenWorkDayButton} from './OpenWorkDayButton';
 import {PropertyFilterChips} from './PropertyFilterChips';
-import {PropertyList} from './PropertyList';
+import {PropertyResults} from './PropertyResults';
+import {WatchedLocationPill} from './WatchedLocationPill';
 
 interface PropertyListLayoutProps extends OverviewControls {
   overview: PropertyOverview;
@@ -29,28 +26,24 @@ export function PropertyListLayout({
 }: PropertyListLayoutProps): ReactElement {
   const {t} = useTranslation();
   const {suggestion, latestWorkDay, recoveryCount} = overview;
-  const {search, query, setSearchText} = usePropertyList(overview, filter);
+  const [searchText, setSearchText] = useSearchText(overview.latestVisitId);
   const needsLocation = suggestion !== null && suggestion.kind !== 'EMPTY';
-  const locationWatch = useLocationWatch(needsLocation);
   // Under search results, the bar's buttons would seem to act on the property that was found.
-  const isSearching = search.searchText.trim() !== '';
-  const suggestedPropertyId = suggestion?.kind === 'REGISTERED' ? suggestion.property.id : null;
-  const scrollTargetId =
-    suggestion?.kind === 'PREDICTED' ? suggestion.previousPropertyId : suggestedPropertyId;
+  const isSearching = searchText.trim() !== '';
 
   const header = (
     <ScreenHeader
       title={t('properties.list.title')}
       actions={
         <>
-          {needsLocation && <CurrentLocationPill onPress={locationWatch.refreshLocation} />}
+          {needsLocation && <WatchedLocationPill />}
           <NewPropertyButton />
         </>
       }
     >
       <SearchField
         placeholder={t('properties.list.search')}
-        value={search.searchText}
+        value={searchText}
         onChange={setSearchText}
       />
       <PropertyFilterChips value={filter} recoveryCount={recoveryCount} onChange={selectFilter} />
@@ -63,7 +56,6 @@ export function PropertyListLayout({
         suggestion={suggestion}
         workDay={latestWorkDay}
         dataVersion={dataVersion}
-        locationWatch={locationWatch}
         onLeaveRecovery={leaveRecovery}
         canLeaveRecovery={filter !== 'TO_RECOVER'}
       />
@@ -73,25 +65,12 @@ export function PropertyListLayout({
 
   return (
     <Screen header={header} footer={!isSearching && footer}>
-      <QueryContent query={query}>
-        {items =>
-          items.length === 0 ? (
-            <EmptyListMessage
-              searchText={search.searchText.trim()}
-              filter={filter}
-              onShowAll={() => selectFilter('ALL')}
-            />
-          ) : (
-            <PropertyList
-              items={items}
-              search={search}
-              suggestedPropertyId={suggestedPropertyId}
-              scrollTargetId={isSearching ? null : scrollTargetId}
-              onEndReached={query.loadNextPage}
-            />
-          )
-        }
-      </QueryContent>
+      <PropertyResults
+        overview={overview}
+        searchText={searchText.trim()}
+        filter={filter}
+        onFilterChange={selectFilter}
+      />
     </Screen>
   );
 }

@@ -43,16 +43,18 @@ export const PropertyListRow = memo(
       >
         <Icon name={PROPERTY_TYPE_ICONS[property.type]} size={sizes.largeIcon} />
         <View style={styles.fill}>
-          <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
-            {formatStreetAddress(property)}
-          </AppText>
-          <InlineStack gap={spacing.xs}>
-            <AppText variant="caption" color={colors.secondaryText} style={styles.fill}>
-              {joinDetails([
-                t(`terms.propertyTypes.${property.type}`),
-                lastVisit && formatVisitTime(lastVisit, today, language),
-              ])}
-            </AppText>
+          <InlineStack>
+            <View style={styles.fill}>
+              <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
+                {formatStreetAddress(property)}
+              </AppText>
+              <AppText variant="caption" color={colors.secondaryText}>
+                {joinDetails([
+                  t(`terms.propertyTypes.${property.type}`),
+                  lastVisit && formatVisitTime(lastVisit, today, language),
+                ])}
+              </AppText>
+            </View>
             <VisitResultPill
               result={lastVisit?.result ?? null}
               isMuted={isEarlierResult && lastVisit.result !== 'POSITIVE'}

@@ -1,14 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import type {PropertyDetail} from '../../../database/repositories/propertyDetailRepository';
 import {deleteProperty, setPropertyActive} from '../../../database/repositories/propertyRepository';
-import {findCurrentWorkDay} from '../../../database/repositories/workDayRepository';
 import {formatStreetAddress} from '../../../domain/addresses';
-import {toLocalDate} from '../../../domain/dates';
-import type {Property} from '../../../domain/records';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
-import {useDatabase} from '../../../shared/hooks/useDatabase';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useFeedback} from '../../../shared/hooks/useFeedback';
-import {useServices} from '../../../shared/hooks/useServices';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {getNewVisitRoute} from '../utils/getNewVisitRoute';
 
@@ -19,17 +14,10 @@ interface PropertyActions {
   reactivateProperty(): void;
 }
 
-export function usePropertyActions(property: Property): PropertyActions {
+export function usePropertyActions({property, currentWorkDay}: PropertyDetail): PropertyActions {
   const {t} = useTranslation();
-  const {clock} = useServices();
-  const database = useDatabase();
   const navigation = useAppNavigation();
   const {requestConfirmation, showToast} = useFeedback();
-
-  const visitAction = useAsyncAction(async () => {
-    const workDay = await findCurrentWorkDay(database, toLocalDate(clock.getTimestamp()));
-    navigation.navigate(...getNewVisitRoute(property, workDay));
-  }, t('common.errors.loadTitle'));
 
   const deleteAction = useDatabaseMutation(deleteProperty, {
     onSuccess: () => {
@@ -73,7 +61,7 @@ export function usePropertyActions(property: Property): PropertyActions {
   }
 
   return {
-    startVisit: visitAction.runAction,
+    startVisit: () => navigation.navigate(...getNewVisitRoute(property, currentWorkDay)),
     requestDeletion,
     requestDeactivation,
     reactivateProperty: () => activationAction.runAction({propertyId: property.id, isActive: true}),

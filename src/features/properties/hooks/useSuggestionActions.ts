@@ -11,7 +11,7 @@ import {setBlockCompletion} from '../../../database/repositories/workDayReposito
 import type {PendingStatus} from '../../../domain/codes';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useFeedback} from '../../../shared/hooks/useFeedback';
-import type {LocationWatch} from '../../../shared/hooks/useLocationWatch';
+import {useLocationWatch} from '../../../shared/hooks/useLocationWatch';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {useSavedVisitToast} from '../../visits';
 import {useIsSettled} from './useIsSettled';
@@ -35,12 +35,13 @@ export interface SuggestionActions {
 export function useSuggestionActions(
   workDayId: string,
   dataVersion: number | null,
-  {readLocation, warnIfUnlocated}: LocationWatch,
 ): SuggestionActions {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {showToast} = useFeedback();
   const {showSavedVisitToast} = useSavedVisitToast();
+  // WatchedLocationPill runs the watch.
+  const {readLocation, warnIfUnlocated} = useLocationWatch(false);
 
   const recordAction = useDatabaseMutation(
     async (database, request: QuickVisitRequest, now) => {
@@ -48,17 +49,17 @@ export function useSuggestionActions(
       return saveQuickVisit(database, {...request, workDayId, location}, now);
     },
     {
-      onSuccess: ({visit, property, isNewProperty}) => {
+      onSuccess: ({visit, property, propertyChange}) => {
         Keyboard.dismiss();
-        showSavedVisitToast({visitId: visit.id, property, isNewProperty});
+        showSavedVisitToast({visitId: visit.id, property, propertyChange});
         warnIfUnlocated(visit);
       },
     },
   );
 
-  function navigateToVisitForm({property, isNewProperty}: ResolvedProperty): void {
+  function navigateToVisitForm({property, propertyChange}: ResolvedProperty): void {
     Keyboard.dismiss();
-    navigation.navigate('VisitForm', {propertyId: property.id, workDayId, isNewProperty});
+    navigation.navigate('VisitForm', {propertyId: property.id, workDayId, propertyChange});
   }
 
   const registerAction = useDatabaseMutation(
@@ -87,9 +88,7 @@ export function useSuggestionActions(
     isEnabled: useIsSettled(dataVersion) && !isWriting,
     recordVisit: recordAction.runAction,
     openVisitForm: target =>
-      'property' in target
-        ? navigateToVisitForm({...target, isNewProperty: false})
-        : registerAction.runAction(target),
+      'property' in target ? navigateToVisitForm(target) : registerAction.runAction(target),
     completeBlock: block => completeAction.runAction({workDayId, block, isCompleted: true}),
   };
 }

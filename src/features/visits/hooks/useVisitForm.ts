@@ -29,7 +29,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
   const {visitId, property, workDay, otherSamples, draftId, isResumed, presetLocation} = snapshot;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {isNewProperty = false} = useRoute<RouteProps<'VisitForm'>['route']>().params;
+  const {propertyChange} = useRoute<RouteProps<'VisitForm'>['route']>().params;
   const {showToast} = useFeedback();
   const schema = useMemo(
     () => createVisitSchema(workDay.activity, otherSamples),
@@ -67,7 +67,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
     if (snapshot.storedVisit) {
       showToast({kind: 'success', message: t('visits.saved', {number: property.number})});
     } else {
-      showSavedVisitToast({visitId, property, isNewProperty});
+      showSavedVisitToast({visitId, property, propertyChange});
     }
     if (snapshot.isNewVisitToday) {
       locationWatch.warnIfUnlocated(visit);
