@@ -65,6 +65,14 @@ describe('exportCsv', () => {
     expect(path).toMatch(/^\/cache\/exports\/[\w-]+\/Visits_2027-03-09_Sao-Jose_Ana-Souza\.csv$/);
   });
 
+  it('names the file after the filtered activity and cycle', async () => {
+    const context = await createExportContext(buildVisitRecords([{}]));
+
+    const [path] = await exportCsv(context, {activity: 'LI_T', cycle: {cycle: 2, cycleYear: 2027}});
+
+    expect(path).toContain('/Visits_2027-03-09_LI-T_2-2027_Ana-Souza.csv');
+  });
+
   it('deletes the partial file when the disk fills after the first page', async () => {
     const faults: Faults = new Set();
     const context = await createExportContext(buildVisitRecords(describeSurvey(450, 0)), faults);

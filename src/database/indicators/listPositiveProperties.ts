@@ -29,6 +29,7 @@ export async function listPositiveProperties(
     .groupBy(['propertyId', 'cycleYear', 'cycle'])
     .orderBy('date', 'desc')
     .orderBy('propertyId')
+    .orderBy('cycleYear')
     .orderBy('cycle')
     .limit(limit)
     .offset(offset)

@@ -9,6 +9,7 @@ import {
   loadIndicatorsByAgent,
   loadIndicatorsByNeighbourhood,
 } from '../../../database/repositories/indicatorRepository';
+import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import type {VisitFilter} from '../../../domain/indicators/VisitFilter';
 import {VISIT_COLUMNS, type VisitRow} from '../../../formats/spreadsheets/columns/visitColumns';
 import {createVisitCsvColumns} from '../../../formats/spreadsheets/merge-data/visitCsvColumns';
@@ -20,6 +21,18 @@ import {createTranslator} from '../../../i18n/translation';
 import type {ExportContext} from './ExportContext';
 import {countWorkbooks, writeCsvFile, writeXlsxFiles, type ExportTable} from './writeSpreadsheets';
 
+/** Lets the recipient tell apart two exports of one day. buildFileName drops the empty parts. */
+function listFilterNameParts(filter: VisitFilter): string[] {
+  const {neighbourhood = '', startDate = '', endDate = '', activity, cycle} = filter;
+  return [
+    neighbourhood,
+    activity ? ACTIVITY_ABBREVIATIONS[activity] : '',
+    cycle ? `${cycle.cycle}-${cycle.cycleYear}` : '',
+    startDate,
+    endDate,
+  ];
+}
+
 async function loadVisitTable(
   {database, settings, today}: ExportContext,
   filter: VisitFilter,
@@ -27,7 +40,7 @@ async function loadVisitTable(
   const t = createTranslator(settings.language);
   return {
     title: t('fileExport.worksheets.visits'),
-    fileNameParts: [today, filter.neighbourhood ?? '', filter.agentName ?? settings.agentName],
+    fileNameParts: [today, ...listFilterNameParts(filter), filter.agentName ?? settings.agentName],
     columns: VISIT_COLUMNS,
     items: await listExportedVisits(database, filter),
     loadRows: page => loadVisitRows(database, page),
