@@ -1,5 +1,8 @@
 import {findLatestVisit} from '../../src/database/repositories/coverageRepository';
-import {loadSuggestion} from '../../src/database/repositories/suggestionRepository';
+import {
+  loadSuggestion,
+  type SuggestionMode,
+} from '../../src/database/repositories/suggestionRepository';
 import type {Property, Visit, WorkDay} from '../../src/domain/records';
 import {buildProperty, buildWorkDay} from '../../test/factories';
 import {buildHouses, buildVisits} from '../../test/propertyFixtures';
@@ -13,11 +16,15 @@ const [house10, house12, house14, house16] = houses;
 
 async function suggestAfter(
   visits: Visit[],
-  {properties = houses, workDay = today}: {properties?: Property[]; workDay?: WorkDay} = {},
+  {
+    properties = houses,
+    workDay = today,
+    mode,
+  }: {properties?: Property[]; workDay?: WorkDay; mode?: SuggestionMode} = {},
 ) {
   const workDays = [workDay, yesterday, previousCycleDay];
   const database = await openTestDatabase({properties, workDays, visits});
-  return loadSuggestion(database, workDay, await findLatestVisit(database, workDay));
+  return loadSuggestion(database, workDay, await findLatestVisit(database, workDay), mode);
 }
 
 describe('within a block', () => {
@@ -156,6 +163,20 @@ describe('on a PE day', () => {
     expect(await suggestAfter(buildVisits(workDay, points), {properties, workDay})).toMatchObject({
       kind: 'EMPTY',
       reason: 'STRATEGIC_POINT',
+    });
+  });
+});
+
+describe('under To recover', () => {
+  it('moves on from a house that was closed again in another activity', async () => {
+    const treatmentDay = buildWorkDay({activity: 'T'});
+    const visits = [
+      ...buildVisits(yesterday, [house10, house12], {pendingStatus: 'CLOSED'}),
+      ...buildVisits(treatmentDay, [house10], {pendingStatus: 'CLOSED', visitType: 'NORMAL'}),
+    ];
+
+    expect(await suggestAfter(visits, {workDay: treatmentDay, mode: 'RECOVERY'})).toMatchObject({
+      property: {number: '12'},
     });
   });
 });

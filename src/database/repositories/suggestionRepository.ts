@@ -16,10 +16,12 @@ import {
   isInBlock,
   isInCycleActivity,
   isInNeighbourhood,
+  isInRecoveryScope,
   isToRecover,
   isToVisit,
   LIST_ORDER_COLUMNS,
   OLDEST_VISIT_FIRST,
+  PROPERTY_VISITS,
   type PropertyCondition,
 } from './propertyConditions';
 import {selectLiveWorkDays} from './workDayRepository';
@@ -59,11 +61,15 @@ function createSuggestion(
     : {kind: 'EMPTY', reason, completedBlock: null};
 }
 
-/** A property that was closed again is not suggested a second time on the same work day. */
+/**
+ * A property that was closed again is not suggested a second time on the same work day. The return
+ * is a NORMAL visit when the first attempt was in another activity, so the attempts are counted too.
+ */
 function isAwaitingRecovery(workDay: WorkDay): PropertyCondition {
-  return sql`${isToRecover(workDay)} and properties.id not in (
-    select propertyId from visits
-    where workDayId = ${workDay.id} and deletedAt is null and visitType = 'RECOVERY'
+  const attemptCount = sql`(select count(*) ${PROPERTY_VISITS} and ${isInRecoveryScope(workDay)})`;
+  return sql`${isToRecover(workDay)} and not exists (
+    select 1 ${PROPERTY_VISITS} and workDays.id = ${workDay.id}
+      and (visitType = 'RECOVERY' or ${attemptCount} > 1)
   )`;
 }
 
