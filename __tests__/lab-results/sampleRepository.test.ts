@@ -56,6 +56,14 @@ describe('the sample queue', () => {
     expect(await listTubes({status: 'EXAMINED'})).toEqual([2, 4]);
   });
 
+  it.each([
+    ['acacias 4', [4]],
+    ['04', [4]],
+    ['acacias inexistente', []],
+  ])('finds for "%s" the examined tubes %j', async (searchText, expectedTubes) => {
+    expect(await listTubes({status: 'EXAMINED', searchText})).toEqual(expectedTubes);
+  });
+
   it('reads one page', async () => {
     expect(await listTubes({}, {offset: 1, limit: 1})).toEqual([3]);
   });
