@@ -43,18 +43,16 @@ export const PropertyListRow = memo(
       >
         <Icon name={PROPERTY_TYPE_ICONS[property.type]} size={sizes.largeIcon} />
         <View style={styles.fill}>
-          <InlineStack>
-            <View style={styles.fill}>
-              <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
-                {formatStreetAddress(property)}
-              </AppText>
-              <AppText variant="caption" color={colors.secondaryText}>
-                {joinDetails([
-                  t(`terms.propertyTypes.${property.type}`),
-                  lastVisit && formatVisitTime(lastVisit, today, language),
-                ])}
-              </AppText>
-            </View>
+          <AppText variant={isSuggested ? 'bodyStrong' : 'bodyMedium'}>
+            {formatStreetAddress(property)}
+          </AppText>
+          <InlineStack gap={spacing.xs} style={styles.resultLine}>
+            <AppText variant="caption" color={colors.secondaryText} style={styles.fill}>
+              {joinDetails([
+                t(`terms.propertyTypes.${property.type}`),
+                lastVisit && formatVisitTime(lastVisit, today, language),
+              ])}
+            </AppText>
             <VisitResultPill
               result={lastVisit?.result ?? null}
               isMuted={isEarlierResult && lastVisit.result !== 'POSITIVE'}
@@ -95,4 +93,5 @@ const styles = StyleSheet.create({
   },
   suggestedRow: {borderLeftColor: colors.primary},
   fill: {flex: 1},
+  resultLine: {marginTop: spacing.xxs, marginBottom: spacing.xs},
 });

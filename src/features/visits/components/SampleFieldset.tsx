@@ -36,15 +36,16 @@ export function SampleFieldset({
     <View style={styles.fieldset}>
       <Columns>
         {NUMBER_FIELDS.map((fieldName, index) => (
-          <TextField
-            key={fieldName}
-            name={names[index]}
-            label={t(`visits.samples.${fieldName}`)}
-            inputMode={fieldName === 'sampleNumber' ? 'text' : 'numeric'}
-            autoCapitalize="characters"
-            selectTextOnFocus
-            isErrorTextHidden
-          />
+          <View key={fieldName} style={styles.numberField}>
+            <TextField
+              name={names[index]}
+              label={t(`visits.samples.${fieldName}`)}
+              inputMode={fieldName === 'sampleNumber' ? 'text' : 'numeric'}
+              autoCapitalize="characters"
+              selectTextOnFocus
+              isErrorTextHidden
+            />
+          </View>
         ))}
       </Columns>
       <RowErrors names={names} />
@@ -68,6 +69,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  // Keeps the inputs on one line when a large font wraps a label.
+  numberField: {flexGrow: 1, justifyContent: 'flex-end'},
   categoryRow: {flexDirection: 'row', alignItems: 'flex-end', marginRight: -spacing.sm},
   category: {flex: 1},
 });
