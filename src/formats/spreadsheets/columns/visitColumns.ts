@@ -6,6 +6,7 @@ import {
 } from '../../../domain/codes';
 import {getEpidemiologicalWeek} from '../../../domain/dates';
 import type {DepositCount, Property, Visit, WorkDay} from '../../../domain/records';
+import {isVisitTreated} from '../../../domain/totals/computeVisitTotals';
 import {
   countEliminatedDeposits,
   countTubes,
@@ -134,7 +135,7 @@ export const INSPECTION_COLUMNS = {
 
 export const TREATMENT_COLUMNS = {
   isTreated: defineColumn('isTreated', OPTIONAL_TEXT, row =>
-    hasLarvicideApplied(row.visit) || hasAdulticideApplied(row.visit) ? CHECK_MARK : null,
+    isVisitTreated(row.visit) ? CHECK_MARK : null,
   ),
   larvicideProduct: defineColumn(
     'larvicideProduct',
