@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {HomeSummary} from '../../../database/repositories/homeRepository';
@@ -27,7 +27,7 @@ function getInitials(name: string): string {
   return [firstWord, ...otherWords.slice(-1)].map(word => [...word][0]).join('');
 }
 
-export function HomeHero({today, summary}: HomeHeroProps): ReactElement {
+export const HomeHero = memo(({today, summary}: HomeHeroProps): ReactElement => {
   const {t} = useTranslation();
   const {agentName, municipality, defaultCycle} = useSettings();
   const navigation = useAppNavigation();
@@ -69,7 +69,7 @@ export function HomeHero({today, summary}: HomeHeroProps): ReactElement {
       </Columns>
     </Hero>
   );
-}
+});
 
 const styles = StyleSheet.create({
   identification: {marginRight: -spacing.md},

@@ -1,22 +1,24 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {HomeReportFigures, HomeSummary} from '../../../database/repositories/homeRepository';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {RowGroup} from '../../../shared/components/ui/RowGroup';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {spacing} from '../../../theme';
-import {describeLinks, type LinkedRoute, type LinkFigures} from '../utils/describeLinks';
+import {describeLinks, type LinkedRoute} from '../utils/describeLinks';
 import {HomeLinkTile, type HomeLinkTileProps} from './HomeLinkTile';
 
 interface HomeLinksProps {
-  figures: LinkFigures;
+  summary: HomeSummary | undefined;
+  reportFigures: HomeReportFigures | undefined;
 }
 
-export function HomeLinks({figures}: HomeLinksProps): ReactElement {
+export const HomeLinks = memo(({summary, reportFigures}: HomeLinksProps): ReactElement => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const descriptions = describeLinks(t, useLanguage(), figures);
+  const descriptions = describeLinks(t, useLanguage(), {...summary, ...reportFigures});
 
   function getLinkProps(route: LinkedRoute): Omit<HomeLinkTileProps, 'icon' | 'tone'> {
     return {
@@ -41,7 +43,7 @@ export function HomeLinks({figures}: HomeLinksProps): ReactElement {
       </RowGroup>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', gap: spacing.md},

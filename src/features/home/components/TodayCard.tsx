@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {HomeSummary} from '../../../database/repositories/homeRepository';
 import {setCurrentWorkDay} from '../../../database/repositories/workDayRepository';
@@ -19,7 +19,7 @@ interface TodayCardProps {
   onStartWorkDay(): void;
 }
 
-export function TodayCard({today, summary, onStartWorkDay}: TodayCardProps): ReactElement {
+export const TodayCard = memo(({today, summary, onStartWorkDay}: TodayCardProps): ReactElement => {
   const {t} = useTranslation();
   const {showToast} = useFeedback();
   const navigation = useAppNavigation();
@@ -57,4 +57,4 @@ export function TodayCard({today, summary, onStartWorkDay}: TodayCardProps): Rea
       ))}
     </RowGroup>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   loadHome,
@@ -36,9 +37,10 @@ export function useHomeScreen(): HomeScreenState {
     {isEnabled: summaryQuery.isSuccess && !summaryQuery.isFetching},
   );
 
-  function openWorkDayForm(): void {
-    navigation.navigate('WorkDayForm', {next: {route: 'Properties'}});
-  }
+  const openWorkDayForm = useCallback(
+    () => navigation.navigate('WorkDayForm', {next: {route: 'Properties'}}),
+    [navigation],
+  );
 
   // Reads the work day again, because the summary may be loading or from before midnight.
   const visitAction = useAsyncAction(async () => {

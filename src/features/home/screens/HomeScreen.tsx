@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
             <TodayCardSkeleton />
           )}
           <BackupReminder />
-          <HomeLinks figures={{...summary, ...reportFigures}} />
+          <HomeLinks summary={summary} reportFigures={reportFigures} />
         </View>
       </ScrollView>
     </Screen>

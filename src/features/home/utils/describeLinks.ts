@@ -5,13 +5,11 @@ import {formatPercentage} from '../../../i18n/numberFormats';
 
 export type LinkedRoute = 'Properties' | 'Bulletins' | 'Ovitraps' | 'Dashboard' | 'LabResults';
 
-export type LinkFigures = Partial<HomeSummary & HomeReportFigures>;
-
 /** Returns each link's figure or, while that is zero or not loaded, what the link opens. */
 export function describeLinks(
   t: TFunction,
   language: Language,
-  figures: LinkFigures,
+  figures: Partial<HomeSummary & HomeReportFigures>,
 ): Record<LinkedRoute, string> {
   const {cycleInfestationIndex = null} = figures;
   return {
