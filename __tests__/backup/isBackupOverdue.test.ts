@@ -11,8 +11,8 @@ it.each([
   ['old work after the last backup', subtractDays(8), subtractDays(20), true],
   ['a backup made with the clock a year ahead', subtractDays(8), subtractDays(-365), true],
   ['only imported spreadsheet rows', 0, null, false],
-])('isBackupOverdue with %s', async (_title, updatedAt, lastBackupAt, isExpected) => {
+])('isBackupOverdue with %s', async (_title, updatedAt, lastBackupAt, isOverdue) => {
   const database = await openTestDatabase({properties: [buildProperty({updatedAt})]});
 
-  expect(await isBackupOverdue(database, lastBackupAt, TEST_NOW)).toBe(isExpected);
+  expect(await isBackupOverdue(database, lastBackupAt, TEST_NOW)).toBe(isOverdue);
 });

@@ -61,7 +61,7 @@ it('does not start a render while another is running', async () => {
   expect(renderHtml).toHaveBeenCalledTimes(1);
 });
 
-describe('when the renderer has not answered for 40 seconds', () => {
+describe('when the renderer has not settled for 40 seconds', () => {
   async function renderUntilTimeout() {
     const queue = createQueue('PDF_STALL');
     const outcome = queue.renderPdf(DOCUMENT).catch(reason => reason);

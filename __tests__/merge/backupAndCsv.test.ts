@@ -16,10 +16,10 @@ import {
 } from '../../test/mergeSupport';
 import {openTestDatabase} from '../../test/testDatabase';
 
-/** A CSV holds only visited properties and work days with visits, so the phone has no others. */
+/** A CSV holds only visited properties and work days with visits, so the device has no others. */
 function buildAgentRecords() {
-  const {properties, workDays, ...town} = generateDataset('demo', 1, TEST_NOW);
-  const visits = town.visits.slice(0, 120);
+  const {properties, workDays, ...dataset} = generateDataset('demo', 1, TEST_NOW);
+  const visits = dataset.visits.slice(0, 120);
   const parentIds = new Set(visits.flatMap(visit => [visit.propertyId, visit.workDayId]));
   const isVisited = ({id}) => parentIds.has(id);
   return {properties: properties.filter(isVisited), workDays: workDays.filter(isVisited), visits};
@@ -27,7 +27,7 @@ function buildAgentRecords() {
 
 const agentRecords = buildAgentRecords();
 
-async function sendBackup(database) {
+async function createBackupSource(database) {
   return readBackup(await createBackupText(database));
 }
 
@@ -45,45 +45,45 @@ async function createCsvText(database) {
   return fileSystem.readText(path);
 }
 
-async function sendCsv(database) {
+async function createCsvSource(database) {
   return readCsv(await createCsvText(database), ignoreProgress);
 }
 
-async function sendCsvWithoutIds(database) {
+async function createCsvSourceWithoutIds(database) {
   const {data: rows} = Papa.parse(await createCsvText(database), {delimiter: ';'});
   const visibleRows = rows.map(cells => cells.slice(0, VISIT_COLUMNS.length));
   return readCsv(Papa.unparse(visibleRows, {delimiter: ';'}), ignoreProgress);
 }
 
 it.each([
-  ['a backup twice, then the CSV', [sendBackup, sendBackup, sendCsv]],
-  ['the CSV, then the backup', [sendCsv, sendBackup]],
-  ['the backup, then the CSV without ids', [sendBackup, sendCsvWithoutIds]],
-  ['the CSV without ids, then the backup', [sendCsvWithoutIds, sendBackup]],
-  ['the CSV without ids, then the CSV', [sendCsvWithoutIds, sendCsv]],
-])("gives the agent's counts at each step of %s", async (_title, senders) => {
+  ['a backup twice, then the CSV', [createBackupSource, createBackupSource, createCsvSource]],
+  ['the CSV, then the backup', [createCsvSource, createBackupSource]],
+  ['the backup, then the CSV without ids', [createBackupSource, createCsvSourceWithoutIds]],
+  ['the CSV without ids, then the backup', [createCsvSourceWithoutIds, createBackupSource]],
+  ['the CSV without ids, then the CSV', [createCsvSourceWithoutIds, createCsvSource]],
+])("gives the agent's counts at each step of %s", async (_title, sourceFactories) => {
   const agentDatabase = await openTestDatabase(agentRecords);
   const database = await openTestDatabase();
 
-  for (const sendFile of senders) {
-    await importSources(database, await sendFile(agentDatabase));
+  for (const createSource of sourceFactories) {
+    await importSources(database, await createSource(agentDatabase));
 
     expect(await countLiveRecords(database)).toEqual(await countLiveRecords(agentDatabase));
   }
 });
 
 describe.each([
-  ['backup', sendBackup],
-  ['CSV', sendCsv],
-])('a visit that the agent deleted, sent by %s', (_title, sendFile) => {
+  ['backup', createBackupSource],
+  ['CSV', createCsvSource],
+])('a visit that the agent deleted, exported as %s', (_title, createSource) => {
   const visitId = agentRecords.visits[0].id;
 
   async function importDeletion() {
     const agentDatabase = await openTestDatabase(agentRecords);
-    const earlierBackup = await sendBackup(agentDatabase);
+    const earlierBackup = await createBackupSource(agentDatabase);
     const database = await openTestDatabase(agentRecords);
     await deleteVisit(agentDatabase, visitId, TEST_NOW);
-    await importSources(database, await sendFile(agentDatabase));
+    await importSources(database, await createSource(agentDatabase));
     return {database, earlierBackup};
   }
 
@@ -92,7 +92,7 @@ describe.each([
     return visits.filter(visit => visit.deletedAt).map(visit => visit.id);
   }
 
-  it("disappears from the supervisor's phone", async () => {
+  it("disappears from the supervisor's device", async () => {
     const {database} = await importDeletion();
 
     expect(await readDeletedIds(database)).toEqual([visitId]);

@@ -12,7 +12,7 @@ async function readSamples(database) {
   return (await readAllRecords(database)).visits.flatMap(visit => visit.samples);
 }
 
-function buildTubes(...results) {
+function buildSamples(...results) {
   return results.map((isPositive, index) => buildSample({tubeStart: index + 1, isPositive}));
 }
 
@@ -20,18 +20,18 @@ describe('lab results of exported visits', () => {
   const sample = buildSample({tubeStart: 7});
   const {visit, records} = buildVisitRecords({samples: [sample]});
 
-  function withSample(changes, updatedAt = visit.updatedAt) {
+  function buildVisitVersion(changes, updatedAt = visit.updatedAt) {
     return {...records, visits: [{...visit, updatedAt, samples: [{...sample, ...changes}]}]};
   }
 
   it("keeps the supervisor's result when the agent later corrects the tube number", async () => {
     const database = await openTestDatabase(
-      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+      buildVisitVersion({isPositive: true, resultUpdatedAt: TEST_NOW}),
     );
 
     await importSources(
       database,
-      buildSource(withSample({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1)),
+      buildSource(buildVisitVersion({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1)),
     );
 
     expect(await readSamples(database)).toMatchObject([{tubeStart: 8, isPositive: true}]);
@@ -39,20 +39,22 @@ describe('lab results of exported visits', () => {
 
   it("keeps the supervisor's result when the agent enters the same tube as a new sample", async () => {
     const database = await openTestDatabase(
-      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+      buildVisitVersion({isPositive: true, resultUpdatedAt: TEST_NOW}),
     );
 
-    await importSources(database, buildSource(withSample({id: 'new-sample'}, TEST_NOW + 1)));
+    await importSources(database, buildSource(buildVisitVersion({id: 'new-sample'}, TEST_NOW + 1)));
 
     expect(await readSamples(database)).toMatchObject([{id: 'new-sample', isPositive: true}]);
   });
 
   it('takes a result from an older version of the visit', async () => {
-    const database = await openTestDatabase(withSample({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1));
+    const database = await openTestDatabase(
+      buildVisitVersion({tubeStart: 8, tubeEnd: 8}, TEST_NOW + 1),
+    );
 
     await importSources(
       database,
-      buildSource(withSample({isPositive: true, resultUpdatedAt: TEST_NOW})),
+      buildSource(buildVisitVersion({isPositive: true, resultUpdatedAt: TEST_NOW})),
     );
 
     expect(await readSamples(database)).toMatchObject([{tubeStart: 8, isPositive: true}]);
@@ -60,17 +62,17 @@ describe('lab results of exported visits', () => {
 
   it('clears a result that was cleared later', async () => {
     const database = await openTestDatabase(
-      withSample({isPositive: true, resultUpdatedAt: TEST_NOW}),
+      buildVisitVersion({isPositive: true, resultUpdatedAt: TEST_NOW}),
     );
 
-    await importSources(database, buildSource(withSample({resultUpdatedAt: TEST_NOW + 1})));
+    await importSources(database, buildSource(buildVisitVersion({resultUpdatedAt: TEST_NOW + 1})));
 
     expect(await readSamples(database)).toMatchObject([{isPositive: null}]);
   });
 
   it('counts a visit that gains only a result as updated', async () => {
     const database = await openTestDatabase(records);
-    const source = buildSource(withSample({isPositive: false, resultUpdatedAt: TEST_NOW}));
+    const source = buildSource(buildVisitVersion({isPositive: false, resultUpdatedAt: TEST_NOW}));
 
     const plan = await importSources(database, source);
 
@@ -84,10 +86,10 @@ describe('lab results of derived visits', () => {
     ['adds no second positive to a visit that has one', [null, true], [null, true]],
     ['leaves entered results as they are', [false, false], [false, false]],
   ])('%s', async (_title, localResults, expectedResults) => {
-    const {records} = buildVisitRecords({samples: buildTubes(...localResults)});
+    const {records} = buildVisitRecords({samples: buildSamples(...localResults)});
     const database = await openTestDatabase(records);
 
-    await importSources(database, buildDerivedVisitSource({samples: buildTubes(true, false)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(true, false)}));
 
     const samples = await readSamples(database);
     expect(samples.map(sample => sample.isPositive)).toEqual(expectedResults);
@@ -97,20 +99,20 @@ describe('lab results of derived visits', () => {
     const {records} = buildVisitRecords({samples: [buildSample({tubeStart: 9})]});
     const database = await openTestDatabase(records);
 
-    await importSources(database, buildDerivedVisitSource({samples: buildTubes(true)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(true)}));
 
     expect(await readSamples(database)).toMatchObject([{tubeStart: 9, isPositive: null}]);
   });
 
   it("moves a result entered on a derived visit to the agent's own sample", async () => {
     const database = await openTestDatabase();
-    await importSources(database, buildDerivedVisitSource({samples: buildTubes(null, null)}));
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(null, null)}));
     await database
       .updateTable('samples')
       .set({isPositive: 1, resultUpdatedAt: TEST_NOW})
       .where('tubeStart', '=', 2)
       .execute();
-    const {visit, records} = buildVisitRecords({samples: buildTubes(null, null)});
+    const {visit, records} = buildVisitRecords({samples: buildSamples(null, null)});
 
     await importSources(database, buildSource(records));
 

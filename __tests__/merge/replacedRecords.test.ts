@@ -63,7 +63,7 @@ describe("a CSV without ids, then the same agent's backup", () => {
     expect(visits).toEqual([{...visit, visitType: 'RECOVERY', updatedAt: TEST_NOW}]);
   });
 
-  it('does not get the derived records back from an earlier backup of this phone', async () => {
+  it('does not get the derived records back from an earlier backup of this device', async () => {
     const database = await openDatabaseWithDerivedRecords();
     const earlierBackup = buildSource(await readAllRecords(database));
     await importSources(database, buildSource(records));
@@ -75,7 +75,7 @@ describe("a CSV without ids, then the same agent's backup", () => {
 });
 
 describe('a listed property and a registered one with the same address', () => {
-  it('stay apart when one phone holds both', async () => {
+  it('stay apart when one device holds both', async () => {
     const list = buildPropertyListSource([{number: 's/n'}]);
     const database = await openDatabaseWithDerivedRecords(list);
     const properties = [...list.derivedRecords.properties, buildProperty({number: 's/n'})];

@@ -56,7 +56,7 @@ describe('a deleted parent', () => {
   it.each([
     ['properties', property],
     ['workDays', workDay],
-  ])('in %s stays while a visit on this phone uses it', async (tableName, parent) => {
+  ])('in %s stays while a visit on this device uses it', async (tableName, parent) => {
     const database = await openTestDatabase(records);
 
     const plan = await importSources(database, buildSource({[tableName]: [toTombstone(parent)]}));
@@ -83,14 +83,17 @@ describe('a deleted parent', () => {
   });
 
   it('stays for an ovitrap that itself stays for a reading', async () => {
-    const trapProperty = buildProperty();
-    const ovitrap = buildOvitrap({propertyId: trapProperty.id});
+    const ovitrapProperty = buildProperty();
+    const ovitrap = buildOvitrap({propertyId: ovitrapProperty.id});
     const database = await openTestDatabase({
-      properties: [trapProperty],
+      properties: [ovitrapProperty],
       ovitraps: [ovitrap],
       ovitrapReadings: [buildOvitrapReading({ovitrapId: ovitrap.id})],
     });
-    const tombstones = {properties: [toTombstone(trapProperty)], ovitraps: [toTombstone(ovitrap)]};
+    const tombstones = {
+      properties: [toTombstone(ovitrapProperty)],
+      ovitraps: [toTombstone(ovitrap)],
+    };
 
     await importSources(database, buildSource(tombstones));
 

@@ -27,11 +27,14 @@ describe('a list of 1,000 s/n properties at a stored address', () => {
     expect(rowCount).toBeLessThan(3000);
   });
 
-  it('makes a linear number of comparisons when one phone holds all of them', async () => {
+  it('makes a linear number of comparisons when one device holds all of them', async () => {
     const derivedProperties = list.derivedRecords.properties;
-    const phoneIds = new Set([...properties, ...derivedProperties].map(({id}) => id));
-    const hasId = jest.spyOn(phoneIds, 'has');
-    const context = {phoneIdSets: [phoneIds], forEachItem: createYieldingLoop(async () => {})};
+    const recordIds = new Set([...properties, ...derivedProperties].map(({id}) => id));
+    const hasId = jest.spyOn(recordIds, 'has');
+    const context = {
+      recordIdsByDevice: [recordIds],
+      forEachItem: createYieldingLoop(async () => {}),
+    };
 
     await matchByNaturalKey(context, derivedProperties, indexById(properties), () => 'address');
 

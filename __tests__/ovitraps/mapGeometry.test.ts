@@ -61,19 +61,19 @@ describe('the map camera', () => {
     expect(points.map(point => Math.round(projectPoint(point).x))).toEqual([-154, 92]);
   });
 
-  it('takes one mistyped coordinate among a city for an outlier', () => {
+  it('excludes one mistyped coordinate among 3,000 points as an outlier', () => {
     const points = buildCityPoints();
 
     expect(excludeOutliers([...points, buildPoint('mistyped', 1, 0.1, 0.9)])).toEqual(points);
   });
 
-  it('takes none of a few distant points for an outlier', () => {
+  it('excludes no outlier among three distant points', () => {
     const points = [buildPoint('A', 1), buildPoint('B', 1, 0.001), buildPoint('C', 1, 0.9)];
 
     expect(excludeOutliers(points)).toEqual(points);
   });
 
-  it('keeps the focus of a zoom under the fingers', () => {
+  it('keeps the focus of a zoom at the same pixel offset', () => {
     const focus = {x: 100, y: -40};
 
     const projectPoint = createProjection(zoomCamera(CAMERA, 2, focus));

@@ -25,7 +25,7 @@ describe('the ovitrap list', () => {
     ['ACACIAS, 148', ['OV-1']],
     ['%', ['OV-2%']],
     ['_', []],
-  ])('finds %p in %j', async (searchQuery, expectedCodes) => {
+  ])('finds %p in %j', async (searchText, expectedCodes) => {
     const property = buildProperty();
     await openOvitraps({
       properties: [property],
@@ -35,7 +35,7 @@ describe('the ovitrap list', () => {
       ],
     });
 
-    await enterText('Code, address or neighbourhood', searchQuery);
+    await enterText('Code, address or neighbourhood', searchText);
 
     expect(listVisibleCodes()).toEqual(expectedCodes);
   });

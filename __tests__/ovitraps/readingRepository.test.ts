@@ -46,7 +46,7 @@ describe('saveReading', () => {
     ]);
   });
 
-  it('outranks the tombstone of a deleted reading after the clock moves back', async () => {
+  it('sets updatedAt above a tombstone’s after the clock moves back', async () => {
     const database = await openDatabaseWith(reading);
     await deleteReading(database, reading.id, TEST_NOW + DAY_MS);
 
@@ -57,7 +57,7 @@ describe('saveReading', () => {
     ]);
   });
 
-  it('edits a reading whose date the clock has moved to before', async () => {
+  it('edits a reading after the clock moves back past its date', async () => {
     const database = await openDatabaseWith(reading);
 
     await saveReading(database, {ovitrapId, readingId: reading.id, values}, TEST_NOW - DAY_MS);

@@ -8,7 +8,7 @@ import type {Database} from './tables';
 
 export type StorageServices = Pick<Services, 'databaseDriver' | 'secureStore'>;
 
-export type DatabaseFailure = 'FILE_MISSING' | 'KEY_MISSING' | 'UNREADABLE' | 'NEWER_VERSION';
+type DatabaseFailure = 'FILE_MISSING' | 'KEY_MISSING' | 'UNREADABLE' | 'NEWER_VERSION';
 
 export class DatabaseOpenError extends Error {
   readonly failure: DatabaseFailure;

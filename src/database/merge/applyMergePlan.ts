@@ -5,6 +5,7 @@ import {splitIntoBatches} from '../../shared/utils/collections';
 import {ignoreProgress, type ProgressReporter} from '../../shared/utils/progress';
 import {selectValues} from '../expressions';
 import {upsertRecordSet} from '../records/upsertRecordSet';
+import {deleteVisitDetails} from '../records/visitRecords';
 import {saveSettings} from '../repositories/settingsRepository';
 import type {Database} from '../tables';
 import {runInTransaction} from '../transactions';
@@ -20,10 +21,7 @@ async function deleteByIds(
 }
 
 async function deleteVisits(transaction: Database, ids: readonly string[]): Promise<void> {
-  const visitIds = selectValues(ids);
-  for (const tableName of ['depositCounts', 'samples', 'treatments'] as const) {
-    await transaction.deleteFrom(tableName).where('visitId', 'in', visitIds).execute();
-  }
+  await deleteVisitDetails(transaction, ids);
   await deleteByIds(transaction, 'visits', ids);
 }
 

@@ -15,7 +15,7 @@ import {findWorkDaysByIds} from '../records/workDayRecords';
 import {findSettings} from '../repositories/settingsRepository';
 import type {Database} from '../tables';
 import {
-  findConcurrentWorkDays,
+  findWorkDaysByAgentAndDate,
   findLiveOvitrapIds,
   findLivePropertyKeys,
   findOvitrapsBy,
@@ -101,7 +101,7 @@ async function loadWorkDays(context: LoadContext): Promise<void> {
     incoming.workDays,
     async (database, batch) => {
       const keys = new Set(batch.map(getVisitDayKey));
-      const workDays = await findConcurrentWorkDays(database, batch);
+      const workDays = await findWorkDaysByAgentAndDate(database, batch);
       return workDays.filter(workDay => keys.has(getVisitDayKey(workDay)));
     },
   );

@@ -24,7 +24,7 @@ export function findLivePropertyKeys(
 }
 
 /** Returns the work days that the agents of `workDays` have on the dates of `workDays`. */
-export async function findConcurrentWorkDays(
+export async function findWorkDaysByAgentAndDate(
   database: Database,
   workDays: readonly WorkDay[],
 ): Promise<WorkDay[]> {

@@ -72,12 +72,20 @@ function toTreatment(row: Treatment): Treatment {
   };
 }
 
-/** Writes each visit as a unit with its deposit counts, samples and treatment. */
-export async function upsertVisits(transaction: Database, visits: readonly Visit[]): Promise<void> {
-  const visitIds = selectValues(visits.map(visit => visit.id));
+export async function deleteVisitDetails(
+  transaction: Database,
+  ids: readonly string[],
+): Promise<void> {
+  const visitIds = selectValues(ids);
   for (const tableName of DETAIL_TABLES) {
     await transaction.deleteFrom(tableName).where('visitId', 'in', visitIds).execute();
   }
+}
+
+/** Writes each visit as a unit with its deposit counts, samples and treatment. */
+export async function upsertVisits(transaction: Database, visits: readonly Visit[]): Promise<void> {
+  const visitIds = visits.map(visit => visit.id);
+  await deleteVisitDetails(transaction, visitIds);
   await upsertRows(transaction, 'visits', visits.map(toVisitRow));
   await upsertRows(
     transaction,

@@ -16,6 +16,7 @@ interface TableSource<Name extends BackupTableName> {
   toBackupRow(row: Tables[Name]): BackupRows[Name];
 }
 
+/** A row can keep other columns, such as `pinHash`: writeBackup writes only those of BackupRows. */
 const TABLE_SOURCES: {[Name in BackupTableName]: TableSource<Name>} = {
   settings: {primaryKey: ['id'], toBackupRow: row => row},
   properties: {primaryKey: ['id'], toBackupRow: toProperty},
@@ -75,6 +76,7 @@ export async function createBackupTableReader(
   };
 }
 
+/** Most of these columns have no index and the scan ends at a match, so small tables come first. */
 const CHANGE_COLUMNS = {
   workDays: 'updatedAt',
   ovitraps: 'updatedAt',
@@ -92,7 +94,6 @@ export async function hasChangeBetween(
   if (start >= end) {
     return false;
   }
-  // No index covers these columns, so the small tables come first and the first hit ends the scan.
   const selections = Object.entries(CHANGE_COLUMNS).map(
     ([tableName, column]) => sql`select 1 from ${sql.table(tableName)}
       where ${sql.ref(column)} > ${start} and ${sql.ref(column)} < ${end}`,

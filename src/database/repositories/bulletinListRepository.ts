@@ -17,7 +17,7 @@ export interface BulletinFilter {
   isOutdatedOnly: boolean;
 }
 
-export interface AgentWorkload {
+interface AgentWorkload {
   agentName: string;
   visitCount: number;
 }

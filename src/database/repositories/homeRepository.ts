@@ -12,7 +12,7 @@ import {countSamplesAwaitingResult} from './sampleRepository';
 import {getSettings} from './settingsRepository';
 import {findCurrentWorkDay, findLatestWorkDay, listAgentWorkDays} from './workDayRepository';
 
-export interface WorkDaySummary extends WorkDay {
+interface WorkDaySummary extends WorkDay {
   visitCount: number;
 }
 

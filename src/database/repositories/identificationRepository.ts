@@ -9,7 +9,7 @@ import {runInTransaction} from '../transactions';
 import {getSettings, updateSettings} from './settingsRepository';
 import {selectLiveWorkDays} from './workDayRepository';
 
-export interface IdentificationEdit {
+interface IdentificationEdit {
   values: FullIdentificationFormValues;
   isAppliedToWorkDays: boolean;
 }

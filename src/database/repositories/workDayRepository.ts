@@ -13,7 +13,7 @@ import type {Database, Tables, WorkDayRow} from '../tables';
 import {runInTransaction} from '../transactions';
 import {getSettings, updateSettings} from './settingsRepository';
 
-export interface BlockCompletion {
+interface BlockCompletion {
   workDayId: string;
   block: string;
   isCompleted: boolean;

@@ -25,7 +25,7 @@ export const PERIOD_PRESETS = [
   'LAST_MONTH',
   'THIS_YEAR',
 ] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 /** A null date leaves that end of the period open. */
 export const periodSchema = z

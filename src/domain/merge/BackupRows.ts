@@ -11,7 +11,7 @@ import type {
   WorkDay,
 } from '../records';
 
-/** The settings that follow the user to another phone. The PIN and the consents do not. */
+/** The settings that a backup holds. It excludes the PIN and the consents. */
 export type PortableSettings = Pick<
   Settings,
   | 'municipality'

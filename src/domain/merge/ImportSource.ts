@@ -18,7 +18,7 @@ export interface ImportSource {
   municipality: string | null;
   /** The export time, or the latest change in the file, when the file states either. */
   datedAt: Timestamp | null;
-  /** Records that a phone exported, with the `id` and `updatedAt` that they have there. */
+  /** Records that a device exported, with the `id` and `updatedAt` that they have there. */
   exportedRecords: RecordSet;
   /**
    * Records built from spreadsheet rows without merge data, in file order. Each has the UUID v5

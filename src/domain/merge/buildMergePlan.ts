@@ -61,20 +61,20 @@ export async function buildMergePlan(
   const context: MergeContext = {local, merged, forEachItem: createYieldingLoop(yieldToUi)};
   const exportedSets = sources.map(source => source.exportedRecords);
   const derivedSets = sources.map(source => source.derivedRecords);
-  const phoneIdSets = await collectIdSets(context, [local.records, ...exportedSets]);
-  const hasSeveralPhones = phoneIdSets.filter(ids => ids.size > 0).length > 1;
+  const recordIdsByDevice = await collectIdSets(context, [local.records, ...exportedSets]);
+  const hasMultipleDevices = recordIdsByDevice.filter(ids => ids.size > 0).length > 1;
 
   // 1. Keep the later version of each exported record.
   const conflictingIds = await mergeById(context, exportedSets);
 
   // 2. Match the derived records of earlier imports again, because stage 1 may have added the
-  //    same property or visit under the id that it has on the agent's phone.
-  const replaceableSets = hasSeveralPhones ? [await extractReplaceableRecords(context)] : [];
-  const storedMatches = await mergeByNaturalKey(context, replaceableSets, phoneIdSets);
-  const addressNotices = hasSeveralPhones ? await findDuplicateAddresses(context) : [];
+  //    same property or visit under the id that it has on the agent's device.
+  const replaceableSets = hasMultipleDevices ? [await extractReplaceableRecords(context)] : [];
+  const storedMatches = await mergeByNaturalKey(context, replaceableSets, recordIdsByDevice);
+  const addressNotices = hasMultipleDevices ? await findDuplicateAddresses(context) : [];
 
   // 3. Add each derived record of the files, or fill in the record that it matches.
-  const fileMatches = await mergeByNaturalKey(context, derivedSets, phoneIdSets);
+  const fileMatches = await mergeByNaturalKey(context, derivedSets, recordIdsByDevice);
 
   // 4. Restore the constraints: a live record has live parents, and ovitrap codes are unique.
   const parentNotices = await keepReferencedParents(context);
@@ -82,7 +82,7 @@ export async function buildMergePlan(
 
   // 5. Compare `merged` with `local`, which gives the writes and the counts of the preview.
   const summary = await summarizeMerge(context, {
-    exportedIdSets: phoneIdSets.slice(1),
+    exportedIdSets: recordIdsByDevice.slice(1),
     conflictingIds,
     storedMatches,
     fileMatches,

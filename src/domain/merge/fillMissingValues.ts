@@ -19,7 +19,7 @@ function applyValues<Item extends MergeableRecord>(record: Item, values: Partial
     : {...filledRecord, updatedAt: record.updatedAt + 1};
 }
 
-function selectLocation(record: RecordLocation, derived: RecordLocation): RecordLocation {
+function fillLocation(record: RecordLocation, derived: RecordLocation): RecordLocation {
   const isMissing = record.latitude === null && derived.latitude !== null;
   const {latitude, longitude, gpsAccuracyM, isLowAccuracy} = isMissing ? derived : record;
   return {latitude, longitude, gpsAccuracyM, isLowAccuracy};
@@ -27,7 +27,7 @@ function selectLocation(record: RecordLocation, derived: RecordLocation): Record
 
 export function fillProperty(property: Property, derived: Property): Property {
   return applyValues(property, {
-    ...selectLocation(property, derived),
+    ...fillLocation(property, derived),
     side: property.side ?? derived.side,
     residentCount: property.residentCount ?? derived.residentCount,
   });
@@ -76,7 +76,7 @@ function replaceVisitContent(visit: Visit, derived: Visit): Visit {
 
 /** `derived` is later than `visit` only when the user edited it after an earlier import. */
 function fillVisit(visit: Visit, derived: Visit): Visit {
-  const location = selectLocation(visit, derived);
+  const location = fillLocation(visit, derived);
   if (derived.updatedAt > visit.updatedAt) {
     return replaceVisitContent(visit, {...derived, ...location});
   }

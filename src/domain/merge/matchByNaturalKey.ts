@@ -8,8 +8,8 @@ import {isLive} from './recordComparison';
 type Candidate = MergeableRecord & {createdAt?: Timestamp};
 
 export interface MatchContext extends MergeContext {
-  /** The record ids that each phone holds: this one, and the one that exported each file. */
-  phoneIdSets: ReadonlyArray<ReadonlySet<string>>;
+  /** The record ids that each device holds: this one, and the one that exported each file. */
+  recordIdsByDevice: ReadonlyArray<ReadonlySet<string>>;
 }
 
 /** Orders live before deleted, then generated ids before derived ids, then by `createdAt`. */
@@ -31,11 +31,15 @@ interface CandidateFilter {
 /** A derived record that the user deleted as a duplicate matches the record that the user kept. */
 const LIVE_FILTER: CandidateFilter = {name: 'live', isAccepted: isLive};
 
-/** Two records that one phone holds are different records, even with equal natural keys. */
-function createOtherPhoneFilter({phoneIdSets}: MatchContext, derivedId: string): CandidateFilter {
+/** Two records that one device holds are different records, even with equal natural keys. */
+function createOtherDeviceFilter(
+  {recordIdsByDevice}: MatchContext,
+  derivedId: string,
+): CandidateFilter {
   return {
-    name: phoneIdSets.map(ids => ids.has(derivedId)).join(),
-    isAccepted: candidate => !phoneIdSets.some(ids => ids.has(derivedId) && ids.has(candidate.id)),
+    name: recordIdsByDevice.map(ids => ids.has(derivedId)).join(),
+    isAccepted: candidate =>
+      !recordIdsByDevice.some(ids => ids.has(derivedId) && ids.has(candidate.id)),
   };
 }
 
@@ -107,7 +111,7 @@ export async function matchByNaturalKey<Item extends Candidate>(
   const takeCandidate = createCandidatePool(candidatesByKey);
   await context.forEachItem(recordsWithoutLiveMatch, derived => {
     const hasTombstone = matches.has(derived.id);
-    const filter = hasTombstone ? LIVE_FILTER : createOtherPhoneFilter(context, derived.id);
+    const filter = hasTombstone ? LIVE_FILTER : createOtherDeviceFilter(context, derived.id);
     const candidate = takeCandidate(getKey(derived), filter);
     if (candidate) {
       matches.set(derived.id, candidate);

@@ -184,11 +184,13 @@ async function mergeRecordSet(context: MatchContext, recordSet: RecordSet): Prom
 export async function mergeByNaturalKey(
   context: MergeContext,
   recordSets: readonly RecordSet[],
-  phoneIdSets: MatchContext['phoneIdSets'],
+  recordIdsByDevice: MatchContext['recordIdsByDevice'],
 ): Promise<KeyMatch[]> {
   let keyMatches: KeyMatch[] = [];
   for (const recordSet of recordSets) {
-    keyMatches = keyMatches.concat(await mergeRecordSet({...context, phoneIdSets}, recordSet));
+    keyMatches = keyMatches.concat(
+      await mergeRecordSet({...context, recordIdsByDevice}, recordSet),
+    );
   }
   return keyMatches;
 }

@@ -4,7 +4,7 @@ import {getAddressKey, isUnnumbered} from '../addresses';
 import type {Address, MergeableRecord, Visit} from '../records';
 import {getWorkDayKey, type WorkDayIdentity} from '../work-days/workDayKey';
 
-// The keys below are part of the file formats: phones that import one row must derive one id.
+// The keys below are part of the file formats: devices that import one row must derive one id.
 
 const UUID_VERSION_INDEX = 14;
 

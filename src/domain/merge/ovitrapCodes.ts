@@ -19,7 +19,7 @@ export function isSuffixedCode(code: string, originalCode: string): boolean {
 }
 
 /** Returns `OV-1 (Bruno Lima)`, or `OV-1 (Bruno Lima 2)` and so on when that is in use. */
-function findFreeCode(code: string, agentName: string, usedCodeKeys: Set<string>): string {
+function findUnusedCode(code: string, agentName: string, usedCodeKeys: Set<string>): string {
   for (let counter = agentName ? 1 : 2; ; counter += 1) {
     const suffix = `${truncatePart(agentName)} ${counter === 1 ? '' : counter}`.trim();
     const suffixedCode = `${truncatePart(code)} (${suffix})`;
@@ -39,7 +39,7 @@ function indexAgentNames(sources: readonly ImportSource[]): Map<string, string |
 
 /**
  * Makes the codes of live ovitraps unique, and returns a notice for each new suffix. An ovitrap
- * that already has a code on this phone keeps it.
+ * that already has a code on this device keeps it.
  */
 export function resolveOvitrapCodes(
   {local, merged}: MergeContext,
@@ -76,7 +76,7 @@ export function resolveOvitrapCodes(
     // The suffix of an earlier import stays, even when another agent's file holds the ovitrap now.
     let code = localOvitraps.get(id)?.code ?? originalCode;
     if (!isSuffixedCode(code, originalCode) || usedCodeKeys.has(normalizeText(code))) {
-      code = findFreeCode(originalCode, agentNamesById.get(id) ?? '', usedCodeKeys);
+      code = findUnusedCode(originalCode, agentNamesById.get(id) ?? '', usedCodeKeys);
       notices.push({kind: 'RENAMED_CODE', tableName: 'ovitraps', recordId: id, originalCode});
     }
     usedCodeKeys.add(normalizeText(code));

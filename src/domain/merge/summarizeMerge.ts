@@ -39,7 +39,7 @@ async function listWrites({local, merged, forEachItem}: MergeContext): Promise<M
   return {recordsToWrite, idsToRemove};
 }
 
-/** Returns null for the tombstone of a record that this phone does not show. */
+/** Returns null for the tombstone of a record that this device does not show. */
 function classifyChange(
   previous: MergeableRecord | undefined,
   record: MergeableRecord,

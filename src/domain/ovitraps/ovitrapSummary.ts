@@ -18,7 +18,7 @@ export interface OvitrapListItem extends OvitrapSummary {
   searchText: string;
 }
 
-export const OVITRAP_FILTERS = ['ACTIVE', 'UNREAD', 'INACTIVE'] as const;
+export const OVITRAP_FILTERS = ['ACTIVE', 'UNREAD', 'DEACTIVATED'] as const;
 export type OvitrapFilter = (typeof OVITRAP_FILTERS)[number];
 
 export function groupByFilter(
@@ -27,15 +27,15 @@ export function groupByFilter(
   return {
     ACTIVE: items.filter(item => item.isActive),
     UNREAD: items.filter(item => item.isUnread),
-    INACTIVE: items.filter(item => !item.isActive),
+    DEACTIVATED: items.filter(item => !item.isActive),
   };
 }
 
-/** Keeps the items that contain every word of `searchQuery`. */
+/** Keeps the items that contain every word of `searchText`. */
 export function searchOvitraps(
   items: readonly OvitrapListItem[],
-  searchQuery: string,
+  searchText: string,
 ): OvitrapListItem[] {
-  const words = normalizeText(searchQuery).split(/[ ,]+/);
+  const words = normalizeText(searchText).split(/[ ,]+/);
   return items.filter(item => words.every(word => item.searchText.includes(word)));
 }

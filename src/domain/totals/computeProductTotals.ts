@@ -9,7 +9,7 @@ export interface LarvicideTotal {
   treatedDepositCount: number;
 }
 
-export interface AdulticideTotal {
+interface AdulticideTotal {
   product: string | null;
   loads: number;
 }

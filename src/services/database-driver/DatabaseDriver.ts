@@ -6,7 +6,7 @@ export interface SqliteConnection {
   closeConnection(): Promise<void>;
 }
 
-export interface ConnectionOptions {
+interface ConnectionOptions {
   /** The 32-byte key as 64 hexadecimal characters. */
   hexKey: string;
   canCreate: boolean;

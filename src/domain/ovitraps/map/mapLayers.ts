@@ -48,7 +48,7 @@ const HALO_SPACING_RATIO = 0.75;
 const MIN_MARKER_DISTANCE = MARKER_DIAMETER + 4;
 /** With less map area than this per point, markers would hide the heat overlay. */
 const MIN_AREA_PER_MARKER = 2_000;
-const CROWDED_MARKER_COUNT = 5;
+const DENSE_MAP_MARKER_COUNT = 5;
 
 export function isWithinMap({x, y}: PixelOffset, size: MapSize, margin: number): boolean {
   return Math.abs(x) <= size.width / 2 + margin && Math.abs(y) <= size.height / 2 + margin;
@@ -80,21 +80,21 @@ export function computeMapLayers(
     .filter(dot => isWithinMap(dot, size, OVERSCAN));
   const visibleDots = dots.filter(dot => isWithinMap(dot, size, 0));
   const selectedDots = dots.filter(dot => dot.point.id === selectedId);
-  const isCrowded = visibleDots.length * MIN_AREA_PER_MARKER > size.width * size.height;
+  const isDense = visibleDots.length * MIN_AREA_PER_MARKER > size.width * size.height;
   const haloRadius = clampValue(
     Math.round(HALO_RADIUS_M / camera.metresPerPixel),
     MIN_HALO_RADIUS,
     MAX_HALO_RADIUS,
   );
   const markers = selectSpacedPoints(
-    selectedDots.concat(isCrowded ? visibleDots : dots),
+    selectedDots.concat(isDense ? visibleDots : dots),
     MIN_MARKER_DISTANCE,
   );
   return {
     dots,
     halos: selectHalos(dots, haloRadius * HALO_SPACING_RATIO),
     haloRadius,
-    markers: isCrowded ? markers.slice(0, CROWDED_MARKER_COUNT) : markers,
+    markers: isDense ? markers.slice(0, DENSE_MAP_MARKER_COUNT) : markers,
     selectedId,
   };
 }

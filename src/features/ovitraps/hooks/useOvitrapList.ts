@@ -12,8 +12,8 @@ import {useToday} from '../../../shared/hooks/useToday';
 
 export interface OvitrapListState {
   query: QueryState<OvitrapListItem[]>;
-  searchQuery: string;
-  setSearchQuery(searchQuery: string): void;
+  searchText: string;
+  setSearchText(searchText: string): void;
   filter: OvitrapFilter;
   setFilter(filter: OvitrapFilter): void;
   /** What each filter holds before the search narrows it. */
@@ -23,16 +23,16 @@ export interface OvitrapListState {
 
 export function useOvitrapList(isEnabled: boolean): OvitrapListState {
   const today = useToday();
-  const [searchQuery, setSearchQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<OvitrapFilter>('ACTIVE');
-  const deferredSearchQuery = useDeferredValue(searchQuery);
+  const deferredSearchText = useDeferredValue(searchText);
   const query = useDatabaseQuery(['ovitraps', today], database => listOvitraps(database, today), {
     isEnabled,
   });
   const itemsByFilter = useMemo(() => groupByFilter(query.data ?? []), [query.data]);
   const visibleItems = useMemo(
-    () => searchOvitraps(itemsByFilter[filter], deferredSearchQuery),
-    [deferredSearchQuery, filter, itemsByFilter],
+    () => searchOvitraps(itemsByFilter[filter], deferredSearchText),
+    [deferredSearchText, filter, itemsByFilter],
   );
-  return {query, searchQuery, setSearchQuery, filter, setFilter, itemsByFilter, visibleItems};
+  return {query, searchText, setSearchText, filter, setFilter, itemsByFilter, visibleItems};
 }

@@ -24,7 +24,7 @@ export const ovitraps = {
   },
   list: {
     search: 'Code, address or neighbourhood',
-    filters: {ACTIVE: 'Active', UNREAD: 'No reading this week', INACTIVE: 'Deactivated'},
+    filters: {ACTIVE: 'Active', UNREAD: 'No reading this week', DEACTIVATED: 'Deactivated'},
     recordReadings: 'Record readings',
     recordReadingOf: 'Record reading of {{code}}',
     register: 'Register ovitrap',

@@ -32,7 +32,7 @@ export const ovitraps: Translations['ovitraps'] = {
   },
   list: {
     search: 'Código, endereço ou bairro',
-    filters: {ACTIVE: 'Ativas', UNREAD: 'Sem leitura na semana', INACTIVE: 'Desativadas'},
+    filters: {ACTIVE: 'Ativas', UNREAD: 'Sem leitura na semana', DEACTIVATED: 'Desativadas'},
     recordReadings: 'Registrar leituras',
     recordReadingOf: 'Registrar leitura da {{code}}',
     register: 'Cadastrar ovitrampa',

@@ -20,8 +20,8 @@ export function OvitrapListFilters({list}: OvitrapListFiltersProps): ReactElemen
     <>
       <SearchField
         placeholder={t('ovitraps.list.search')}
-        value={list.searchQuery}
-        onChange={list.setSearchQuery}
+        value={list.searchText}
+        onChange={list.setSearchText}
       />
       <ChipBar>
         {OVITRAP_FILTERS.map(filter => (
