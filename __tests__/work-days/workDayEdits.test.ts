@@ -58,6 +58,29 @@ describe('updateWorkDay', () => {
   });
 });
 
+describe('changing the activity to LIRAa', () => {
+  const edit = {workDayId: source.id, values: toWorkDayFormValues({...source, activity: 'LIRAA'})};
+
+  it('is rejected while a sample has no deposit category', async () => {
+    const database = await openDatabaseWithVisits({samples: [buildSample()]});
+
+    await expect(updateWorkDay(database, edit, TEST_NOW)).rejects.toMatchObject({
+      userMessage: {
+        key: 'workDays.errors.sampleCategoryMissing',
+        values: {address: 'Rua das Acácias, 148'},
+      },
+    });
+  });
+
+  it('is saved when each sample has a deposit category', async () => {
+    const database = await openDatabaseWithVisits({samples: [buildSample({depositCategory: 'B'})]});
+
+    await updateWorkDay(database, edit, TEST_NOW);
+
+    expect(await getWorkDay(database, source.id)).toMatchObject({activity: 'LIRAA'});
+  });
+});
+
 describe('joinWorkDays', () => {
   it('keeps the completed blocks of both work days', async () => {
     const database = await openDatabaseWithVisits();

@@ -1,5 +1,7 @@
+import {formatStreetAddress} from '../../domain/addresses';
 import type {Timestamp} from '../../domain/dates';
 import type {WorkDay} from '../../domain/records';
+import {findSampleCategoryViolations} from '../../domain/visits/visitRules';
 import {combineHeaders} from '../../domain/work-days/combineHeaders';
 import {getWorkDayKey} from '../../domain/work-days/workDayKey';
 import {workDaySchema, type WorkDayFormValues} from '../../domain/work-days/workDaySchema';
@@ -23,6 +25,19 @@ export interface WorkDayEdit {
   values: WorkDayFormValues;
 }
 
+/** The LIRAa bulletin counts samples by deposit category, so it would omit a sample with none. */
+async function assertSampleCategories(database: Database, {id, activity}: WorkDay): Promise<void> {
+  for (const visit of await findWorkDayVisits(database, [id])) {
+    const violations = findSampleCategoryViolations(visit, activity);
+    if (violations.some(({rule}) => rule === 'SAMPLE_CATEGORY_MISSING')) {
+      throw new UserFacingError(`Visit "${visit.id}" has a sample with no depositCategory`, {
+        key: 'workDays.errors.sampleCategoryMissing',
+        values: {address: formatStreetAddress(visit.property)},
+      });
+    }
+  }
+}
+
 /** Saves nothing, and returns the other work day, when `values` take another work day's key. */
 export function updateWorkDay(
   database: Database,
@@ -38,6 +53,9 @@ export function updateWorkDay(
       : null;
     if (conflictingWorkDay) {
       return {conflictingWorkDay};
+    }
+    if (editedWorkDay.activity !== workDay.activity) {
+      await assertSampleCategories(transaction, editedWorkDay);
     }
     await saveWorkDayChanges(transaction, workDay, editedWorkDay, now);
     const {lastOpenedWorkDayId} = await getSettings(transaction);

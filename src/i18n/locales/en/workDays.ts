@@ -83,5 +83,7 @@ export const workDays = {
     hasVisits: 'This work day has visits. Move or delete them first.',
     hasDraft: 'This work day has an unsaved draft. Resume or discard it on Home.',
     notFound: 'This work day was deleted.',
+    sampleCategoryMissing:
+      'LIRAa needs the deposit that each sample came from. Choose it in the visit to {{address}}, then change the activity.',
   },
 };

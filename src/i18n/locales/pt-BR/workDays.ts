@@ -86,5 +86,7 @@ export const workDays: Translations['workDays'] = {
     hasDraft:
       'Este dia tem um rascunho não salvo. Continue ou descarte o rascunho na tela inicial.',
     notFound: 'Este dia de trabalho foi excluído.',
+    sampleCategoryMissing:
+      'O LIRAa exige o depósito de cada amostra. Informe o depósito na visita em {{address}} e depois mude a atividade.',
   },
 };
