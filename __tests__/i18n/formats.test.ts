@@ -1,4 +1,4 @@
-import {formatDate} from '../../src/i18n/dateFormats';
+import {formatLocalizedDate} from '../../src/i18n/dateFormats';
 import {formatIndex, formatInteger} from '../../src/i18n/numberFormats';
 
 describe('formatInteger', () => {
@@ -20,11 +20,11 @@ describe('formatIndex', () => {
   });
 });
 
-describe('formatDate', () => {
+describe('formatLocalizedDate', () => {
   it.each([
     ['en', 'Tuesday, 9 March'],
     ['pt-BR', 'Terça-feira, 9 de março'],
   ] as const)('spells the weekday in %s', (language, expected) => {
-    expect(formatDate('2027-03-09', 'longWeekday', language)).toBe(expected);
+    expect(formatLocalizedDate('2027-03-09', 'longWeekday', language)).toBe(expected);
   });
 });

@@ -25,7 +25,7 @@ const PATTERNS: Record<Language, Record<DateStyle, string>> = {
   'pt-BR': {...ENGLISH_PATTERNS, shortWeekday: 'EEEEEE, d MMM', longWeekday: "EEEE, d 'de' MMMM"},
 };
 
-export function formatDate(
+export function formatLocalizedDate(
   date: LocalDate | Timestamp,
   style: DateStyle,
   language: Language,

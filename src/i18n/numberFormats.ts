@@ -22,7 +22,7 @@ export function formatIndex(value: number | null, language: Language): string {
   return value === null ? '—' : value.toFixed(1).replace('.', DECIMAL_MARKS[language]);
 }
 
-export function formatPercentage(value: number | null, language: Language): string {
+export function formatPercentIndex(value: number | null, language: Language): string {
   return formatIndex(value, language) + (value === null ? '' : '%');
 }
 

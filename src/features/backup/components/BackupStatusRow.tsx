@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toLocalTime} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useSettings} from '../../../shared/hooks/useSettings';
@@ -28,7 +28,7 @@ export function BackupStatusRow(): ReactElement {
       tone={isOverdue ? 'warning' : 'success'}
       title={t(isOverdue ? 'backup.status.overdue' : 'backup.status.last')}
       description={t('backup.status.date', {
-        date: formatDate(lastBackupAt, 'dayMonthYear', language),
+        date: formatLocalizedDate(lastBackupAt, 'dayMonthYear', language),
         time: toLocalTime(lastBackupAt),
       })}
     />

@@ -5,7 +5,7 @@ import type {BulletinDay} from '../../../database/repositories/bulletinListRepos
 import {getSheetCount} from '../../../domain/bulletins/bulletinSheets';
 import {findDueKind} from '../../../domain/bulletins/bulletinState';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {Icon} from '../../../shared/components/ui/Icon';
 import {SurfaceCard} from '../../../shared/components/ui/SurfaceCard';
@@ -43,10 +43,10 @@ export function BulletinDayCard({
       >
         <View style={styles.dateTile}>
           <AppText variant="title" color={tones.neutral.text}>
-            {formatDate(workDay.date, 'day', language)}
+            {formatLocalizedDate(workDay.date, 'day', language)}
           </AppText>
           <AppText variant="captionStrong" color={tones.neutral.text}>
-            {formatDate(workDay.date, 'month', language)}
+            {formatLocalizedDate(workDay.date, 'month', language)}
           </AppText>
         </View>
         <View style={styles.details}>

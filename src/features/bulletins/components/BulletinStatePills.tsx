@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {listBulletinKinds, type BulletinState} from '../../../domain/bulletins/bulletinState';
 import type {Activity} from '../../../domain/codes';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import type {IconName} from '../../../shared/components/ui/Icon';
 import {TonePill} from '../../../shared/components/ui/TonePill';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -28,7 +28,7 @@ export function BulletinStatePills({activity, states}: BulletinStatePillsProps):
     if (state.isOutdated) {
       return {text: t('bulletins.states.outdated'), tone: 'warning', icon: 'alert-circle'};
     }
-    const time = formatDate(state.generatedAt, 'dayMonthTime', language);
+    const time = formatLocalizedDate(state.generatedAt, 'dayMonthTime', language);
     return {text: t('bulletins.states.generated', {time}), tone: 'success', icon: 'checkmark'};
   }
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {BulletinWeek} from '../../../database/repositories/bulletinListRepository';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {Chip} from '../../../shared/components/ui/Chip';
@@ -33,8 +33,8 @@ export function WeekHeading({
   const isBusy = activeRequest?.kind === 'FAD07' && activeRequest.week.startDate === startDate;
   const isWithinMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   const dateRange = t('bulletins.dateRange', {
-    startDate: formatDate(startDate, isWithinMonth ? 'day' : 'dayMonth', language),
-    endDate: formatDate(endDate, 'dayMonth', language),
+    startDate: formatLocalizedDate(startDate, isWithinMonth ? 'day' : 'dayMonth', language),
+    endDate: formatLocalizedDate(endDate, 'dayMonth', language),
   });
   return (
     <InlineStack>

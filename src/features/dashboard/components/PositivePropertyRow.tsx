@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatStreetAddress} from '../../../domain/addresses';
 import type {PositiveProperty} from '../../../domain/indicators/breakdowns';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {PROPERTY_TYPE_ICONS} from '../../../shared/components/records/propertyTypeIcons';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -24,7 +24,7 @@ export function PositivePropertyRow({positiveProperty}: PositivePropertyRowProps
   const {property, date, agentName, positiveDepositCount, depositCategories} = positiveProperty;
   const descriptionLines = [
     [property.neighbourhood, t('terms.namedBlock', {block: property.block})],
-    [formatDate(date, 'dayMonthYear', language), agentName],
+    [formatLocalizedDate(date, 'dayMonthYear', language), agentName],
     [t('dashboard.positiveDeposits', {count: positiveDepositCount}), depositCategories.join(', ')],
   ];
   return (

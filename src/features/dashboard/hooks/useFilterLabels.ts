@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import {findPeriodPreset} from '../../../domain/indicators/periods';
 import type {VisitFilter} from '../../../domain/indicators/VisitFilter';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useToday} from '../../../shared/hooks/useToday';
 
@@ -19,8 +19,8 @@ export function useFilterLabels(filter: VisitFilter): Record<FilterName, string 
     if (preset) {
       return preset === 'ALL' ? undefined : t(`dashboard.period.presets.${preset}`);
     }
-    const start = filter.startDate && formatDate(filter.startDate, 'numeric', language);
-    const end = filter.endDate && formatDate(filter.endDate, 'numeric', language);
+    const start = filter.startDate && formatLocalizedDate(filter.startDate, 'numeric', language);
+    const end = filter.endDate && formatLocalizedDate(filter.endDate, 'numeric', language);
     if (start && end) {
       return start === end ? start : `${start} – ${end}`;
     }

@@ -4,7 +4,7 @@ import {
   type IndexName,
   type Indicators,
 } from '../../../domain/indicators/computeIndicators';
-import {formatIndex, formatPercentage} from '../../../i18n/numberFormats';
+import {formatIndex, formatPercentIndex} from '../../../i18n/numberFormats';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 
 export interface IndexTerm {
@@ -29,7 +29,7 @@ export function useIndexExplanation(
   const language = useLanguage();
   const {numerator, divisor} = INDEX_FORMULAS[indexName];
   // The Breteau index is a count per 100 properties, which can exceed 100.
-  const formatValue = indexName === 'breteauIndex' ? formatIndex : formatPercentage;
+  const formatValue = indexName === 'breteauIndex' ? formatIndex : formatPercentIndex;
   return {
     title: t(`dashboard.indices.${indexName}`),
     valueText: formatValue(indicators[indexName], language),

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -27,7 +27,7 @@ export function BackupOffer(): ReactElement {
       <AppText variant="caption" color={colors.secondaryText} style={styles.status}>
         {lastBackupAt === null
           ? t('backup.status.none')
-          : `${t('backup.status.last')}: ${formatDate(lastBackupAt, 'numericWithTime', language)}`}
+          : `${t('backup.status.last')}: ${formatLocalizedDate(lastBackupAt, 'numericWithTime', language)}`}
       </AppText>
     </View>
   );

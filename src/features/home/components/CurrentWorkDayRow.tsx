@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {HomeSummary} from '../../../database/repositories/homeRepository';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import type {LocalDate} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {Icon} from '../../../shared/components/ui/Icon';
@@ -34,7 +34,7 @@ export function CurrentWorkDayRow({
       <InlineStack>
         <View style={styles.texts}>
           <AppText variant="detail" color={colors.secondaryText}>
-            {formatDate(today, 'longWeekday', language)}
+            {formatLocalizedDate(today, 'longWeekday', language)}
           </AppText>
           <AppText variant="title" numberOfLines={3}>
             {currentWorkDay?.neighbourhood ?? t('home.startWorkDay')}

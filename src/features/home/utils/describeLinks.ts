@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {HomeReportFigures, HomeSummary} from '../../../database/repositories/homeRepository';
 import type {Language} from '../../../domain/codes';
-import {formatPercentage} from '../../../i18n/numberFormats';
+import {formatPercentIndex} from '../../../i18n/numberFormats';
 
 export type LinkedRoute = 'Properties' | 'Bulletins' | 'Ovitraps' | 'Dashboard' | 'LabResults';
 
@@ -21,7 +21,7 @@ export function describeLinks(
       cycleInfestationIndex === null
         ? t('home.descriptions.dashboard')
         : t('home.descriptions.cycleIndex', {
-            percentage: formatPercentage(cycleInfestationIndex, language),
+            percentage: formatPercentIndex(cycleInfestationIndex, language),
           }),
   };
 }

@@ -11,7 +11,7 @@ import {
 import type {FieldDifference, FieldName, FieldValue} from '../../../domain/merge/fieldDifferences';
 import type {MergeNotice} from '../../../domain/merge/MergePlan';
 import type {RecordMaps} from '../../../domain/merge/recordMaps';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {formatDecimal} from '../../../i18n/numberFormats';
 import {getRequired} from '../../../shared/utils/collections';
 import {joinDetails} from '../../../shared/utils/text';
@@ -29,7 +29,7 @@ interface Locale {
 function describeRecord(notice: MergeNotice, records: RecordMaps, locale: Locale): DetailText {
   const {t, language} = locale;
   const {tableName, recordId} = notice;
-  const formatDay = (date: string): string => formatDate(date, 'dayMonthYear', language);
+  const formatDay = (date: string): string => formatLocalizedDate(date, 'dayMonthYear', language);
   switch (tableName) {
     case 'properties': {
       const property = getRequired(records.properties, recordId);
@@ -75,7 +75,7 @@ function formatValue(fieldName: FieldName, value: FieldValue, {t, language}: Loc
     case 'readingStatus':
       return t(`ovitraps.statuses.${value as ReadingStatus}`);
     case 'installedOn':
-      return formatDate(value, 'dayMonthYear', language);
+      return formatLocalizedDate(value, 'dayMonthYear', language);
     default:
       return value;
   }

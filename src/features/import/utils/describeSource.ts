@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {Language} from '../../../domain/codes';
 import {toLocalTime} from '../../../domain/dates';
 import type {ImportSource} from '../../../domain/merge/ImportSource';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {joinDetails} from '../../../shared/utils/text';
 
 /** Returns the file's municipality and date, where it states them. */
@@ -11,7 +11,7 @@ export function describeSource(source: ImportSource, t: TFunction, language: Lan
   const dateText =
     datedAt !== null &&
     t(kind === 'BACKUP' ? 'fileImport.file.exportedAt' : 'fileImport.file.changedAt', {
-      date: formatDate(datedAt, 'dayMonthYear', language),
+      date: formatLocalizedDate(datedAt, 'dayMonthYear', language),
       time: toLocalTime(datedAt),
     });
   return joinDetails([municipality, dateText]);

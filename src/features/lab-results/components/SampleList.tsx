@@ -2,7 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ListedSample} from '../../../database/repositories/sampleRepository';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {VirtualList} from '../../../shared/components/layout/VirtualList';
 import {SectionHeading} from '../../../shared/components/ui/SectionHeading';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -47,7 +47,9 @@ export function SampleList({
     const dateStyle = sample.date.startsWith(currentYear) ? 'longWeekday' : 'dayMonthYear';
     return (
       <View style={styles.row}>
-        {isFirstOfDay && <SectionHeading title={formatDate(sample.date, dateStyle, language)} />}
+        {isFirstOfDay && (
+          <SectionHeading title={formatLocalizedDate(sample.date, dateStyle, language)} />
+        )}
         <SampleCard sample={sample} onResultChange={onResultChange} />
       </View>
     );

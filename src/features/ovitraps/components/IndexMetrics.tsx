@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {OvitrapIndices} from '../../../domain/ovitraps/computeOvitrapIndices';
-import {formatIndex, formatPercentage} from '../../../i18n/numberFormats';
+import {formatIndex, formatPercentIndex} from '../../../i18n/numberFormats';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {Metric} from '../../../shared/components/ui/Metric';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -28,7 +28,7 @@ export function IndexMetrics({indices}: IndexMetricsProps): ReactElement {
         <Metric
           label="IPO"
           detail={t('ovitraps.indices.positivity')}
-          value={formatPercentage(indices.ovitrapPositivityIndex, language)}
+          value={formatPercentIndex(indices.ovitrapPositivityIndex, language)}
         />
         <Metric
           label="IDO"

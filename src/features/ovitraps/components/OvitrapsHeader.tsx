@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatIndex, formatPercentage} from '../../../i18n/numberFormats';
+import {formatIndex, formatPercentIndex} from '../../../i18n/numberFormats';
 import {ScreenHeader} from '../../../shared/components/layout/ScreenHeader';
 import {IconButton} from '../../../shared/components/ui/IconButton';
 import {SegmentedControl} from '../../../shared/components/ui/SegmentedControl';
@@ -25,7 +25,7 @@ export function OvitrapsHeader({state}: OvitrapsHeaderProps): ReactElement {
   const indices = heatMap.query.data?.indices;
   const subtitle = indices?.countedReadingCount
     ? t('ovitraps.indices.summary', {
-        positivity: formatPercentage(indices.ovitrapPositivityIndex, language),
+        positivity: formatPercentIndex(indices.ovitrapPositivityIndex, language),
         density: formatIndex(indices.eggDensityIndex, language),
       })
     : undefined;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {toLocalDate, type LocalDate} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useServices} from '../../../shared/hooks/useServices';
 
@@ -12,6 +12,6 @@ export function useCollectionDateFormat(): (collectedOn: LocalDate) => string {
   return collectedOn => {
     const currentYear = toLocalDate(clock.getTimestamp()).slice(0, 4);
     const style = collectedOn.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear';
-    return t('ovitraps.collectedOn', {date: formatDate(collectedOn, style, language)});
+    return t('ovitraps.collectedOn', {date: formatLocalizedDate(collectedOn, style, language)});
   };
 }

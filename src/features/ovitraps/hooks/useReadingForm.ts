@@ -15,7 +15,7 @@ import {
   type ReadingFormValues,
 } from '../../../domain/ovitraps/readingSchema';
 import type {OvitrapReading} from '../../../domain/records';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useFeedback} from '../../../shared/hooks/useFeedback';
@@ -75,7 +75,7 @@ export function useReadingForm({ovitrap, reading, onClose}: ReadingFormOptions):
       title: t('ovitraps.reading.replaceTitle'),
       message: t('ovitraps.reading.replaceMessage', {
         code,
-        date: formatDate(conflictingReading.collectedOn, 'numeric', language),
+        date: formatLocalizedDate(conflictingReading.collectedOn, 'numeric', language),
         result: formatReadingResult(t, conflictingReading),
       }),
       confirmLabel: t('ovitraps.reading.replace'),

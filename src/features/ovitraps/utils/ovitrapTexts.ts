@@ -4,7 +4,7 @@ import {formatStreetAddress} from '../../../domain/addresses';
 import type {Language} from '../../../domain/codes';
 import type {EpidemiologicalWeek} from '../../../domain/dates';
 import type {OvitrapSummary, ReadingResult} from '../../../domain/ovitraps/ovitrapSummary';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {formatCoordinates} from '../../../i18n/numberFormats';
 import {joinDetails} from '../../../shared/utils/text';
 
@@ -35,8 +35,8 @@ export function formatWeekName(t: TFunction, {weekNumber, year}: Epidemiological
 export function formatWeekDetails(t: TFunction, week: ReadingWeek, language: Language): string {
   return joinDetails([
     t('ovitraps.map.weekDates', {
-      startDate: formatDate(week.startDate, 'dayMonth', language),
-      endDate: formatDate(week.endDate, 'dayMonth', language),
+      startDate: formatLocalizedDate(week.startDate, 'dayMonth', language),
+      endDate: formatLocalizedDate(week.endDate, 'dayMonth', language),
     }),
     t('ovitraps.readingCount', {count: week.readingCount}),
   ]);

@@ -8,7 +8,7 @@ import {
   getVisitResult,
   isVisitPending,
 } from '../../../domain/visits/visitMeasures';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {VisitResultPill} from '../../../shared/components/records/VisitResultPill';
 import {AppText} from '../../../shared/components/ui/AppText';
@@ -33,7 +33,10 @@ export function VisitHistoryCard({visit}: VisitHistoryCardProps): ReactElement {
     >
       <InlineStack>
         <AppText variant="bodyMedium" style={styles.date}>
-          {joinDetails([formatDate(visit.date, 'dayMonthYear', language), visit.entryTime])}
+          {joinDetails([
+            formatLocalizedDate(visit.date, 'dayMonthYear', language),
+            visit.entryTime,
+          ])}
         </AppText>
         <VisitResultPill result={getVisitResult(visit)} />
       </InlineStack>

@@ -3,7 +3,7 @@ import type {Language} from '../../../domain/codes';
 import type {LocalDate} from '../../../domain/dates';
 import type {VisitSummary} from '../../../domain/properties/propertyList';
 import type {RecordLocation} from '../../../domain/records';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {formatCoordinates} from '../../../i18n/numberFormats';
 import {joinDetails} from '../../../shared/utils/text';
 
@@ -17,12 +17,16 @@ export function formatVisitTime(
     return entryTime;
   }
   const [currentYear] = today.split('-');
-  return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear', language);
+  return formatLocalizedDate(
+    date,
+    date.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear',
+    language,
+  );
 }
 
 export function formatVisitSummary(t: TFunction, visit: VisitSummary, language: Language): string {
   return joinDetails([
-    formatDate(visit.date, 'shortWeekday', language),
+    formatLocalizedDate(visit.date, 'shortWeekday', language),
     visit.entryTime,
     t(`terms.visitResults.${visit.result}`),
   ]);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {deleteDraft} from '../../../database/repositories/draftRepository';
 import type {Draft} from '../../../domain/drafts/Draft';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {Columns} from '../../../shared/components/layout/Columns';
 import {InlineStack} from '../../../shared/components/layout/InlineStack';
 import {ActionButton} from '../../../shared/components/ui/ActionButton';
@@ -59,7 +59,10 @@ export function DraftCard({draft}: DraftCardProps): ReactElement {
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{t(`visits.drafts.kinds.${draft.kind}`)}</AppText>
           <AppText variant="caption" color={colors.secondaryText} numberOfLines={3}>
-            {joinDetails([draft.title, formatDate(draft.updatedAt, 'dayMonthTime', language)])}
+            {joinDetails([
+              draft.title,
+              formatLocalizedDate(draft.updatedAt, 'dayMonthTime', language),
+            ])}
           </AppText>
         </View>
       </InlineStack>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {VisitFormSnapshot} from '../../../database/repositories/visitFormRepository';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import {getVisitResult} from '../../../domain/visits/visitMeasures';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {LocationSummary} from '../../../shared/components/location/LocationSummary';
 import {AppText} from '../../../shared/components/ui/AppText';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
@@ -24,12 +24,12 @@ export function VisitFootnotes({snapshot}: VisitFootnotesProps): ReactElement {
   const lastVisitDetails =
     lastVisit &&
     joinDetails([
-      `${formatDate(lastVisit.date, 'dayMonthYear', language)}, ${lastVisit.entryTime}`,
+      `${formatLocalizedDate(lastVisit.date, 'dayMonthYear', language)}, ${lastVisit.entryTime}`,
       t(`terms.visitTypes.${lastVisit.visitType}`),
       t(`terms.visitResults.${getVisitResult(lastVisit)}`),
     ]);
   const workDayDetails = joinDetails([
-    formatDate(workDay.date, 'dayMonthYear', language),
+    formatLocalizedDate(workDay.date, 'dayMonthYear', language),
     workDay.neighbourhood,
     ACTIVITY_ABBREVIATIONS[workDay.activity],
   ]);

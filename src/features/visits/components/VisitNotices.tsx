@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {VisitFormSnapshot} from '../../../database/repositories/visitFormRepository';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {Banner} from '../../../shared/components/ui/Banner';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 import {useToday} from '../../../shared/hooks/useToday';
@@ -25,7 +25,7 @@ export function VisitNotices({snapshot}: VisitNoticesProps): ReactElement {
           icon="calendar-outline"
           tone="info"
           message={t('visits.notices.otherDay', {
-            date: formatDate(workDay.date, 'numeric', language),
+            date: formatLocalizedDate(workDay.date, 'numeric', language),
           })}
         />
       )}

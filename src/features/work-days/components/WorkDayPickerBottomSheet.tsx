@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {listOtherWorkDays} from '../../../database/repositories/workDayDetailRepository';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import type {WorkDay} from '../../../domain/records';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {VirtualList} from '../../../shared/components/layout/VirtualList';
 import {BottomSheet} from '../../../shared/components/overlay/BottomSheet';
 import {ListRow} from '../../../shared/components/ui/ListRow';
@@ -39,7 +39,7 @@ export function WorkDayPickerBottomSheet({
         icon="calendar-outline"
         title={workDay.neighbourhood}
         description={joinDetails([
-          formatDate(workDay.date, 'dayMonthYear', language),
+          formatLocalizedDate(workDay.date, 'dayMonthYear', language),
           ACTIVITY_ABBREVIATIONS[workDay.activity],
           t('terms.numberedCycle', {cycle: workDay.cycle}),
         ])}

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {loadWorkDayDetail} from '../../../database/repositories/workDayDetailRepository';
 import {parseSearchedAddress} from '../../../domain/properties/searchText';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {QueryScreen} from '../../../shared/components/layout/QueryScreen';
 import {Screen} from '../../../shared/components/layout/Screen';
 import {ScreenHeader} from '../../../shared/components/layout/ScreenHeader';
@@ -38,7 +38,7 @@ export function WorkDayDetailScreen({
           header={
             <ScreenHeader
               title={detail.workDay.neighbourhood}
-              subtitle={formatDate(detail.workDay.date, 'longWeekday', language)}
+              subtitle={formatLocalizedDate(detail.workDay.date, 'longWeekday', language)}
               actions={
                 <IconButton
                   icon="create-outline"

@@ -4,7 +4,7 @@ import {splitIntoSheets} from '../../../domain/bulletins/bulletinSheets';
 import type {VisitWithProperty, WorkDay} from '../../../domain/records';
 import {computeVisitTotals} from '../../../domain/totals/computeVisitTotals';
 import {listDistinctBlocks} from '../../../domain/work-days/completedBlocks';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {
   formatActivity,
@@ -32,7 +32,11 @@ function listHeaderBands(workDay: WorkDay, {t, language}: PrintContext): Band[] 
       createField(t('forms.fad01.completed'), getCompletionCode(workDay), 11.5),
     ],
     [
-      createField(t('forms.fad01.date'), formatDate(workDay.date, 'numeric', language), 11),
+      createField(
+        t('forms.fad01.date'),
+        formatLocalizedDate(workDay.date, 'numeric', language),
+        11,
+      ),
       createField(t('forms.cycle'), formatPeriod(workDay.cycle, workDay.cycleYear), 10),
       createField(t('forms.fad01.activity'), formatActivity(workDay.activity, t), 44),
       createField(t('terms.agent'), formatAgent(workDay), 35),

@@ -1,6 +1,6 @@
 import type {WeeklySummary} from '../../../domain/bulletins/weeklySummaries';
 import type {EpidemiologicalWeek} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {
   formatActivity,
@@ -30,8 +30,8 @@ function listHeaderBands(
   week: EpidemiologicalWeek,
   {t, language}: PrintContext,
 ): Band[] {
-  const startDate = formatDate(dates[0], 'numeric', language);
-  const endDate = formatDate(dates[dates.length - 1], 'numeric', language);
+  const startDate = formatLocalizedDate(dates[0], 'numeric', language);
+  const endDate = formatLocalizedDate(dates[dates.length - 1], 'numeric', language);
   const cycle = formatPeriod(header.cycle, header.cycleYear);
   const weekLabel = formatPeriod(week.weekNumber, week.year);
   return [

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Language} from '../../../domain/codes';
 import type {Timestamp} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import type {PageOrientation} from '../../../services/pdf/PdfRenderer';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {buildFileName} from '../../../shared/utils/fileNames';
@@ -47,7 +47,7 @@ const LEGEND_WEIGHT = 2.5;
 const CONTENT_POLICY = buildMarkup`default-src 'none'; style-src 'unsafe-inline'`;
 
 function createFooterBand(form: Form, {t, language, generatedAt}: PrintContext): Band {
-  const time = formatDate(generatedAt, 'numericWithTime', language);
+  const time = formatLocalizedDate(generatedAt, 'numericWithTime', language);
   const legend = buildMarkup`<div class="legend">${form.legendLines.map(line => buildMarkup`${line}<br>`)}
 <b>${form.name}</b> · ${t('forms.generatedAt', {time})}</div>`;
   return [

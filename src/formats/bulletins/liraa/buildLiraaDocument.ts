@@ -3,7 +3,7 @@ import {splitIntoSheets} from '../../../domain/bulletins/bulletinSheets';
 import {DEPOSIT_CATEGORIES} from '../../../domain/codes';
 import {computeLabTotals} from '../../../domain/totals/computeLabTotals';
 import {computeVisitTotals, type VisitTotals} from '../../../domain/totals/computeVisitTotals';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {splitIntoBatches} from '../../../shared/utils/collections';
 import {joinDetails} from '../../../shared/utils/text';
@@ -30,7 +30,7 @@ function listHeaderBands(
     [
       createField(t('forms.liraa.blockCount'), dayTotals.visitedBlocks.length, 14),
       createField(t('forms.propertyCount'), dayTotals.inspectedVisitCount, 14),
-      createField(t('terms.date'), formatDate(workDay.date, 'numeric', language), 14),
+      createField(t('terms.date'), formatLocalizedDate(workDay.date, 'numeric', language), 14),
       createField(t('terms.agent'), formatAgent(workDay), 58),
     ],
   ];

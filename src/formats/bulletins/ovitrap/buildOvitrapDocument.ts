@@ -5,8 +5,8 @@ import type {EpidemiologicalWeek, LocalDate} from '../../../domain/dates';
 import {computeOvitrapIndices} from '../../../domain/ovitraps/computeOvitrapIndices';
 import type {Settings} from '../../../domain/records';
 import type {ReadingWithOvitrap} from '../../../domain/ovitraps/ReadingWithOvitrap';
-import {formatDate} from '../../../i18n/dateFormats';
-import {formatIndex, formatPercentage} from '../../../i18n/numberFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
+import {formatIndex, formatPercentIndex} from '../../../i18n/numberFormats';
 import type {PdfDocument} from '../../../services/pdf/renderPdf';
 import {formatAgent, formatPeriod, formatWeekForFileName} from '../headerValues';
 import {createField, createHeadingBand, type Band, type Panel} from '../html/bands';
@@ -36,7 +36,7 @@ function createReadingGrid(
   {t, language}: PrintContext,
 ): Panel {
   function formatDay(date: LocalDate | null): string | null {
-    return date && formatDate(date, 'numeric', language);
+    return date && formatLocalizedDate(date, 'numeric', language);
   }
 
   function roundDegrees(degrees: number): number {
@@ -70,7 +70,7 @@ function createReadingGrid(
 
 function createTotalBand({readings}: OvitrapContent, {t, language}: PrintContext): Band {
   const indices = computeOvitrapIndices(readings);
-  const positivityIndex = formatPercentage(indices.ovitrapPositivityIndex, language);
+  const positivityIndex = formatPercentIndex(indices.ovitrapPositivityIndex, language);
   const densityIndex = formatIndex(indices.eggDensityIndex, language);
   return [
     createField(t('forms.ovitraps.examinedTraps'), indices.countedReadingCount, 1),

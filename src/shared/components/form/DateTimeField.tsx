@@ -1,7 +1,7 @@
 import {useCallback, useState, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, type AppStateStatus} from 'react-native';
 import {parseLocalDate, toLocalDate, toLocalTime} from '../../../domain/dates';
-import {formatDate} from '../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../i18n/dateFormats';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
 import {useFormField} from '../../hooks/useFormField';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -32,7 +32,8 @@ export function DateTimeField({
   // Held in state because the native picker resets whenever it receives another Date object.
   const [pickerValue, setPickerValue] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const valueText = value && isDate ? formatDate(value, 'numeric', language) : (value ?? '—');
+  const valueText =
+    value && isDate ? formatLocalizedDate(value, 'numeric', language) : (value ?? '—');
 
   // The system draws the picker above the app's views, so the PIN lock could not cover it.
   const closePickerOnResume = useCallback((status: AppStateStatus) => {

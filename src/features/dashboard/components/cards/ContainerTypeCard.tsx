@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ContainerTypeIndex} from '../../../../domain/indicators/breakdowns';
-import {formatPercentage} from '../../../../i18n/numberFormats';
+import {formatPercentIndex} from '../../../../i18n/numberFormats';
 import {DepositIcon} from '../../../../shared/components/ui/DepositIcon';
 import {Icon} from '../../../../shared/components/ui/Icon';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
@@ -30,7 +30,7 @@ export function ContainerTypeCard({indices}: ContainerTypeCardProps): ReactEleme
       : t('dashboard.containerTypes.noCategory');
     const explanation = {
       title: `ITR · ${title}`,
-      valueText: formatPercentage(value, language),
+      valueText: formatPercentIndex(value, language),
       numerator: {label: t('dashboard.containerTypes.numerator'), value: positiveCount},
       divisor: {label: t('dashboard.containerTypes.divisor'), value: totalCount},
       description: t('dashboard.explanations.containerTypeIndex'),

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRatedIndex, type NamedIndicators} from '../../../../domain/indicators/breakdowns';
-import {formatPercentage} from '../../../../i18n/numberFormats';
+import {formatPercentIndex} from '../../../../i18n/numberFormats';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
 import {Touchable} from '../../../../shared/components/ui/Touchable';
 import {useLanguage} from '../../../../shared/hooks/useLanguage';
@@ -37,7 +37,7 @@ export function NeighbourhoodRankingCard({
       >
         <BarFigure
           title={area.name}
-          valueText={formatPercentage(value, language)}
+          valueText={formatPercentIndex(value, language)}
           segments={[{value: value ?? 0, tone: getRiskTone(area.riskLevel)}]}
           total={maxIndex}
           detail={joinDetails([

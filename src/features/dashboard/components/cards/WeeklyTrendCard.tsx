@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRatedIndex, type WeeklyIndicators} from '../../../../domain/indicators/breakdowns';
-import {formatInteger, formatPercentage} from '../../../../i18n/numberFormats';
+import {formatInteger, formatPercentIndex} from '../../../../i18n/numberFormats';
 import {ColumnChart, type ChartColumn} from '../../../../shared/components/ui/ColumnChart';
 import {SegmentedControl} from '../../../../shared/components/ui/SegmentedControl';
 import {SurfaceCard} from '../../../../shared/components/ui/SurfaceCard';
@@ -35,7 +35,7 @@ export function WeeklyTrendCard({weeks, hasMixedActivities}: WeeklyTrendCardProp
     const infestationIndex = getRatedIndex(indicators).value;
     const isProvisional = isIndexChart && indicators.isProvisional;
     const valueText = isIndexChart
-      ? formatPercentage(infestationIndex, language)
+      ? formatPercentIndex(infestationIndex, language)
       : formatInteger(indicators.visitCount, language);
     return {
       key: startDate,

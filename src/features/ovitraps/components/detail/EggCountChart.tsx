@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {computeOvitrapIndices} from '../../../../domain/ovitraps/computeOvitrapIndices';
 import {getEggBand} from '../../../../domain/ovitraps/eggBands';
 import type {OvitrapReading} from '../../../../domain/records';
-import {formatDate} from '../../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../../i18n/dateFormats';
 import {formatInteger} from '../../../../i18n/numberFormats';
 import {ColumnChart} from '../../../../shared/components/ui/ColumnChart';
 import {Divider} from '../../../../shared/components/ui/Divider';
@@ -29,7 +29,7 @@ export function EggCountChart({readings}: EggCountChartProps): ReactElement {
     .reverse()
     .map(reading => {
       const {id, collectedOn, eggCount} = reading;
-      const label = formatDate(collectedOn, 'dayMonth', language);
+      const label = formatLocalizedDate(collectedOn, 'dayMonth', language);
       return {
         key: id,
         label,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getEpidemiologicalWeek} from '../../../../domain/dates';
 import type {OvitrapReading} from '../../../../domain/records';
-import {formatDate} from '../../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../../i18n/dateFormats';
 import {CountMarker} from '../../../../services/map/CountMarker';
 import {AppText} from '../../../../shared/components/ui/AppText';
 import {Icon} from '../../../../shared/components/ui/Icon';
@@ -20,7 +20,7 @@ interface ReadingRowProps {
 
 export function ReadingRow({reading, onPress}: ReadingRowProps): ReactElement {
   const {t} = useTranslation();
-  const dateText = formatDate(reading.collectedOn, 'dayMonthYear', useLanguage());
+  const dateText = formatLocalizedDate(reading.collectedOn, 'dayMonthYear', useLanguage());
   const resultText = formatReadingResult(t, reading);
   const {weekNumber} = getEpidemiologicalWeek(reading.collectedOn);
   return (

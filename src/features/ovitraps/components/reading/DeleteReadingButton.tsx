@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {deleteReading} from '../../../../database/repositories/ovitrapReadingRepository';
 import type {OvitrapReading} from '../../../../domain/records';
-import {formatDate} from '../../../../i18n/dateFormats';
+import {formatLocalizedDate} from '../../../../i18n/dateFormats';
 import {ActionButton} from '../../../../shared/components/ui/ActionButton';
 import {useDatabaseMutation} from '../../../../shared/hooks/useDatabaseMutation';
 import {useFeedback} from '../../../../shared/hooks/useFeedback';
@@ -30,7 +30,7 @@ export function DeleteReadingButton({reading, onDeleted}: DeleteReadingButtonPro
       tone: 'danger',
       title: t('ovitraps.reading.deleteTitle'),
       message: t('ovitraps.reading.deleteMessage', {
-        date: formatDate(reading.collectedOn, 'numeric', language),
+        date: formatLocalizedDate(reading.collectedOn, 'numeric', language),
       }),
       confirmLabel: t('common.actions.delete'),
     });
