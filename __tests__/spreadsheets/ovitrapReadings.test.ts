@@ -41,7 +41,13 @@ describe('a Conta Ovos file', () => {
     expect(ovitrapReadings).toMatchObject([{eggCount: expected}]);
   });
 
-  it('has one trap for each code, where its latest reading was collected', async () => {
+  it('reads a dash as no installation date', async () => {
+    const {ovitrapReadings} = await readValidRecords(buildReadingCsv({'Data da instalação': '-'}));
+
+    expect(ovitrapReadings).toMatchObject([{installedOn: null}]);
+  });
+
+  it('has one ovitrap for each code, where its latest reading was collected', async () => {
     const text = buildReadingCsv(
       {'Data de coleta': '2027-03-15', Latitude: '-8.06'},
       {'Data de coleta': '2027-03-08', 'Ovitrampa ID': 'ov-1'},
@@ -66,7 +72,7 @@ describe('a Conta Ovos file', () => {
     expect(await readInvalidRows(buildReadingCsv(cells))).toEqual([`2 | ${expected}`]);
   });
 
-  it('lists a second count for one trap and date', async () => {
+  it('lists a second count for one ovitrap and date', async () => {
     expect(
       await readInvalidRows(buildReadingCsv({Ovos: '12'}, {Ovos: '12'}, {Ovos: '21'})),
     ).toEqual(['4 | Ovos | Line 3 has the same ovitrap and date with another value here.']);
@@ -87,13 +93,13 @@ describe.each(LANGUAGES)('readings exported in %s', language => {
     {status: 'LOST', eggCount: null, installedOn: null},
     {status: 'CLOSED', eggCount: null, installedOn: null},
   ] as const)('import back with the status $status', async values => {
-    const trapValues = {code: '=OV; "1"', latitude: -19.918, longitude: -43.938};
-    const rows = [{ovitrap: buildOvitrap(trapValues), reading: buildOvitrapReading(values)}];
+    const ovitrapValues = {code: '=OV; "1"', latitude: -19.918, longitude: -43.938};
+    const rows = [{ovitrap: buildOvitrap(ovitrapValues), reading: buildOvitrapReading(values)}];
     const text =
       formatCsvHeader(READING_COLUMNS, language) + formatCsvRows(READING_COLUMNS, rows, language);
 
     expect(await readValidRecords(text)).toMatchObject({
-      ovitraps: [trapValues],
+      ovitraps: [ovitrapValues],
       ovitrapReadings: [{...values, collectedOn: '2027-03-09'}],
     });
   });

@@ -53,8 +53,8 @@ describe('a CSV property list', () => {
     ]);
   });
 
-  it('defaults the type to residence', async () => {
-    const {properties} = await readValidRecords(buildPropertyCsv({Tipo: ''}));
+  it.each(['', '-'])('reads the type %j as residence', async text => {
+    const {properties} = await readValidRecords(buildPropertyCsv({Tipo: text}));
 
     expect(properties).toMatchObject([{type: 'R'}]);
   });
@@ -81,6 +81,12 @@ describe('a CSV property list', () => {
     expect((await readValidRecords(text)).properties).toMatchObject([
       {street: 'Rua A', side: '2', residentCount: 4, type: 'C', updatedAt: 0},
     ]);
+  });
+
+  it('reads a dash in a repeated address as an empty cell', async () => {
+    const {properties} = await readValidRecords(buildPropertyCsv({Lado: '-'}, {Lado: '2'}));
+
+    expect(properties).toMatchObject([{side: '2'}]);
   });
 
   it('lists a repeated address with another value', async () => {

@@ -1,6 +1,6 @@
 import {LANGUAGES} from '../../src/domain/codes';
 import {createEmptyRecordSet} from '../../src/domain/records';
-import type {VisitRow} from '../../src/formats/spreadsheets/columns/visitColumns';
+import type {SpreadsheetVisitRow} from '../../src/formats/spreadsheets/columns/visitColumns';
 import {readCsv} from '../../src/formats/spreadsheets/readCsv';
 import {buildDepositCount, buildSample, buildTreatment, TEST_NOW} from '../../test/factories';
 import {
@@ -65,7 +65,7 @@ const FULL_ROW = buildVisitRow({
   },
 });
 
-function toRecordSet(rows: VisitRow[]) {
+function toRecordSet(rows: SpreadsheetVisitRow[]) {
   return {
     ...createEmptyRecordSet(),
     visits: rows.map(row => row.visit),
@@ -215,6 +215,18 @@ describe('an export that was saved again', () => {
       properties: [{block: '8/1'}],
       visits: [{depositCounts: [{inspectedCount: 5}, {inspectedCount: 140}]}],
     });
+  });
+
+  it.each([
+    ['10A', '10'],
+    ['10-12', '10'],
+    ['10-12', '10-14'],
+  ])('keeps the house number that a person corrected from %s to %s', async (number, correction) => {
+    const text = editCsv(formatVisitCsv([buildVisitRow({property: {number}})]), {
+      Número: correction,
+    });
+
+    expect((await readRecords(text)).properties).toMatchObject([{number: correction}]);
   });
 
   it('takes a row that was typed below the exported ones as a row without ids', async () => {

@@ -3,7 +3,7 @@ import type {Language, ReadingStatus} from '../../../domain/codes';
 import type {Ovitrap, OvitrapReading} from '../../../domain/records';
 import {normalizeText} from '../../../shared/utils/text';
 import {DATE} from '../cells/dateCells';
-import {allowEmpty} from '../cells/emptyCells';
+import {allowBlank} from '../cells/emptyCells';
 import {createIntegerFormat} from '../cells/numberCells';
 import {REQUIRED_TEXT} from '../cells/textCells';
 import {defineColumn, type CellFormat, type Column} from './Column';
@@ -50,7 +50,7 @@ export const CONTA_OVOS_COLUMNS = {
   ...defineCoordinateColumns((row: ReadingRow) => row.ovitrap),
   installedOn: defineColumn(
     getContaOvosHeaders('Data da instalação'),
-    allowEmpty(DATE),
+    allowBlank(DATE),
     row => row.reading.installedOn,
     {width: 20, synonyms: ['Data de instalação', 'Installation date']},
   ),

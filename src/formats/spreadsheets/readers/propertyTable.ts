@@ -3,6 +3,7 @@ import {NO_LOCATION} from '../../../domain/location';
 import {fillProperty} from '../../../domain/merge/fillMissingValues';
 import {createPropertyIdDeriver} from '../../../domain/merge/naturalKeys';
 import {createEmptyRecordSet, type Property} from '../../../domain/records';
+import {isBlankText} from '../cells/emptyCells';
 import type {Column} from '../columns/Column';
 import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
 import {MissingBlockError} from '../MissingBlockError';
@@ -11,7 +12,7 @@ import {readCoordinates, readTypedAddress} from './readAddress';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 
 interface ListRow extends NumberedRow<PropertyRow> {
-  /** The optional columns whose cell is not empty. */
+  /** The optional columns whose cell is not blank. */
   statedColumns: Array<Column<PropertyRow>>;
 }
 
@@ -70,11 +71,13 @@ function createPropertyCollector({defaultBlock}: ReadOptions): RowCollector {
         ...address,
         id,
         side: row.read(side),
-        type: row.getText(propertyType) === '' ? DEFAULT_PROPERTY_TYPE : row.read(propertyType),
+        type: isBlankText(row.getText(propertyType))
+          ? DEFAULT_PROPERTY_TYPE
+          : row.read(propertyType),
         residentCount: row.read(residentCount),
         ...readCoordinates(row, PROPERTY_COLUMNS),
       };
-      const statedColumns = VALUE_COLUMNS.filter(column => row.getText(column) !== '');
+      const statedColumns = VALUE_COLUMNS.filter(column => !isBlankText(row.getText(column)));
       const listRow = {lineNumber: row.lineNumber, property, statedColumns};
       const firstRow = rowsById.get(id);
       rowsById.set(id, firstRow ? combineRows(firstRow, listRow) : listRow);
