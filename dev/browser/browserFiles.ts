@@ -41,7 +41,7 @@ export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
   };
 }
 
-/** Has the preview server print `html`. */
+/** Posts `html` to the preview server, which prints it in pdfMiddleware.js. */
 export async function printWithChromium(
   html: string,
   orientation: PageOrientation,

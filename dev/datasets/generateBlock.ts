@@ -20,7 +20,7 @@ const TOWN_ORIGIN = {latitude: -19.9156, longitude: -43.9417};
 const BLOCK_SPACING_DEGREES = 0.0016;
 const PROPERTIES_PER_SIDE = 13;
 
-export interface BlockPlan {
+interface BlockPlan {
   neighbourhood: string;
   blockNumber: number;
   /** The block's position on the town's grid. */

@@ -8,7 +8,7 @@ import {generateOvitraps, generateReadings, listWeeklyDates} from './generateOvi
 import {generateWorkDay, type GeneratedWorkDay} from './generateWorkDay';
 import type {Random} from './random';
 
-export interface DatasetSize {
+interface DatasetSize {
   /** Each agent covers 1,000 properties, and visits each of them once per cycle. */
   agentCount: number;
   cycleCount: number;

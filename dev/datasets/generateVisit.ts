@@ -26,14 +26,14 @@ const DEPOSIT_PROBABILITIES: Record<DepositCategory, number> = {
 };
 const LAB_DELAY_MS = 24 * 60 * 60 * 1000;
 
-export interface VisitPlan {
+interface VisitPlan {
   workDay: WorkDay;
   property: Property;
   visitType: VisitType;
   createdAt: Timestamp;
   nextTubeNumber: number;
   sampleProbability: number;
-  hasLabResult: boolean;
+  hasLabResults: boolean;
 }
 
 function drawPendingStatus(random: Random): PendingStatus {
@@ -58,16 +58,16 @@ function drawDepositCounts(random: Random): DepositCount[] {
 }
 
 function drawSample(random: Random, plan: VisitPlan, depositCounts: DepositCount[]): Sample {
-  const {createdAt, hasLabResult, nextTubeNumber} = plan;
+  const {createdAt, hasLabResults, nextTubeNumber} = plan;
   return {
     id: random.drawId(createdAt),
     sampleNumber: String(nextTubeNumber),
     tubeStart: nextTubeNumber,
     tubeEnd: nextTubeNumber,
     depositCategory: random.drawItem(depositCounts).category,
-    isPositive: hasLabResult ? random.drawBoolean(0.55) : null,
-    hasAlbopictus: hasLabResult ? random.drawBoolean(0.12) : null,
-    resultUpdatedAt: hasLabResult ? createdAt + LAB_DELAY_MS : null,
+    isPositive: hasLabResults ? random.drawBoolean(0.55) : null,
+    hasAlbopictus: hasLabResults ? random.drawBoolean(0.12) : null,
+    resultUpdatedAt: hasLabResults ? createdAt + LAB_DELAY_MS : null,
   };
 }
 

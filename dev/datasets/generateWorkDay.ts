@@ -69,7 +69,7 @@ export function generateWorkDay(random: Random, plan: WorkDayPlan): GeneratedWor
       createdAt,
       nextTubeNumber,
       sampleProbability,
-      hasLabResult: hasLabResults,
+      hasLabResults,
     });
     nextTubeNumber += visit.samples.length;
     return visit;

@@ -1,7 +1,7 @@
 import type {FileSystem} from '../../src/services/file-system/FileSystem';
 import {waitWhileActive, type Faults} from './faults';
 
-export interface FakeFileSystem extends FileSystem {
+interface FakeFileSystem extends FileSystem {
   listPaths(): string[];
 }
 

@@ -13,7 +13,10 @@ import {buildFad01Document} from '../../src/formats/bulletins/fad01/buildFad01Do
 import {buildFad07Document} from '../../src/formats/bulletins/fad07/buildFad07Document';
 import {buildLiraaDocument} from '../../src/formats/bulletins/liraa/buildLiraaDocument';
 import {buildOvitrapDocument} from '../../src/formats/bulletins/ovitrap/buildOvitrapDocument';
-import {VISIT_COLUMNS, type VisitRow} from '../../src/formats/spreadsheets/columns/visitColumns';
+import {
+  VISIT_COLUMNS,
+  type SpreadsheetVisitRow,
+} from '../../src/formats/spreadsheets/columns/visitColumns';
 import {formatCsvHeader, formatCsvRows} from '../../src/formats/spreadsheets/csv/formatCsv';
 import {createVisitCsvColumns} from '../../src/formats/spreadsheets/merge-data/visitCsvColumns';
 import {readCsv} from '../../src/formats/spreadsheets/readCsv';
@@ -43,7 +46,7 @@ const TYPED_CSV = [
   'São José;8/3/27;2;li+t;Ana Souza;007;Rua dos Ipês;12;residência;9:05;3;Bti WDG;0,5',
 ].join('\n');
 
-function exportCsv(rows: VisitRow[]) {
+function exportCsv(rows: SpreadsheetVisitRow[]) {
   const columns = createVisitCsvColumns(
     rows.map(row => row.visit),
     [],
@@ -51,7 +54,7 @@ function exportCsv(rows: VisitRow[]) {
   return formatCsvHeader(columns, LANGUAGE) + formatCsvRows(columns, rows, LANGUAGE);
 }
 
-function exportXlsx(rows: VisitRow[]) {
+function exportXlsx(rows: SpreadsheetVisitRow[]) {
   const workbook = createWorkbook();
   const columns = localizeColumns(VISIT_COLUMNS, LANGUAGE);
   appendTableRows(addTableWorksheet(workbook, 'Visitas', columns), columns, rows);
@@ -93,7 +96,7 @@ async function exportBackup(records: RecordSet) {
   return text;
 }
 
-function buildForms(records: RecordSet, rows: VisitRow[]) {
+function buildForms(records: RecordSet, rows: SpreadsheetVisitRow[]) {
   const context = {t: createTranslator(LANGUAGE), language: LANGUAGE, generatedAt: NOW} as const;
   const workDay = records.workDays[0];
   const visits = rows

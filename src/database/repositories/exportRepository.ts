@@ -1,6 +1,6 @@
 import type {VisitFilter} from '../../domain/indicators/VisitFilter';
 import type {Visit} from '../../domain/records';
-import type {VisitRow} from '../../formats/spreadsheets/columns/visitColumns';
+import type {SpreadsheetVisitRow} from '../../formats/spreadsheets/columns/visitColumns';
 import {getRequired, indexById} from '../../shared/utils/collections';
 import {
   selectDeletedVisits,
@@ -44,7 +44,7 @@ export function listDeletedVisits(
 export async function loadVisitRows(
   database: Database,
   references: readonly VisitReference[],
-): Promise<VisitRow[]> {
+): Promise<SpreadsheetVisitRow[]> {
   const visitIds = references.map(reference => reference.id);
   const visits = await findVisitsByIds(database, visitIds);
   const propertyIds = visits.map(visit => visit.propertyId);

@@ -38,7 +38,7 @@ import {
 export const BACKUP_FORMAT_MARKER = 'tubito-backup';
 export const BACKUP_SCHEMA_VERSION = 1;
 
-interface TableFormat<Row> {
+interface BackupTable<Row> {
   /** The columns that the file holds, in the order in which they are written. */
   columns: Record<keyof Row, ValueCheck>;
   /** Returns a value that no other row of the table has. */
@@ -55,9 +55,9 @@ const isDepositCount = createIntegerCheck(0, MAX_DEPOSIT_COUNT);
 const isTubeNumber = createIntegerCheck(0, MAX_TUBE_NUMBER);
 const isQuantity = createRangeCheck(0, MAX_PRODUCT_QUANTITY);
 
-const MERGE_COLUMNS = {id: isId, updatedAt: isTimestamp, deletedAt: allowNull(isTimestamp)};
+const MERGE_FIELD_CHECKS = {id: isId, updatedAt: isTimestamp, deletedAt: allowNull(isTimestamp)};
 
-const LOCATION_COLUMNS = {
+const LOCATION_FIELD_CHECKS = {
   latitude: allowNull(isLatitude),
   longitude: allowNull(isLongitude),
   gpsAccuracyM: allowNull(createRangeCheck(0, Number.MAX_VALUE)),
@@ -68,7 +68,7 @@ function hasCoordinatePair({latitude, longitude}: RecordLocation): boolean {
   return (latitude === null) === (longitude === null);
 }
 
-export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[Name]>} = {
+export const BACKUP_TABLES: {[Name in BackupTableName]: BackupTable<BackupRows[Name]>} = {
   settings: {
     columns: {
       municipality: isRequiredText,
@@ -83,7 +83,7 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
   properties: {
     columns: {
-      ...MERGE_COLUMNS,
+      ...MERGE_FIELD_CHECKS,
       neighbourhood: isRequiredText,
       block: isRequiredText,
       side: isOptionalText,
@@ -92,7 +92,7 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
       complement: isOptionalText,
       type: createCodeCheck(PROPERTY_TYPES),
       residentCount: allowNull(createIntegerCheck(0, MAX_RESIDENT_COUNT)),
-      ...LOCATION_COLUMNS,
+      ...LOCATION_FIELD_CHECKS,
       isActive: isBoolean,
       createdAt: isTimestamp,
     },
@@ -101,7 +101,7 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
   workDays: {
     columns: {
-      ...MERGE_COLUMNS,
+      ...MERGE_FIELD_CHECKS,
       date: isDate,
       activity: createCodeCheck(ACTIVITIES),
       cycle: isCycle,
@@ -122,13 +122,13 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
   visits: {
     columns: {
-      ...MERGE_COLUMNS,
+      ...MERGE_FIELD_CHECKS,
       workDayId: isId,
       propertyId: isId,
       entryTime: isTime,
       visitType: createCodeCheck(VISIT_TYPES),
       pendingStatus: createCodeCheck(PENDING_STATUSES),
-      ...LOCATION_COLUMNS,
+      ...LOCATION_FIELD_CHECKS,
       createdAt: isTimestamp,
     },
     getKey: ({id}) => id,
@@ -172,7 +172,7 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
   ovitraps: {
     columns: {
-      ...MERGE_COLUMNS,
+      ...MERGE_FIELD_CHECKS,
       code: isRequiredText,
       propertyId: allowNull(isId),
       latitude: isLatitude,
@@ -183,7 +183,7 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
   ovitrapReadings: {
     columns: {
-      ...MERGE_COLUMNS,
+      ...MERGE_FIELD_CHECKS,
       ovitrapId: isId,
       installedOn: allowNull(isDate),
       collectedOn: isDate,
@@ -203,4 +203,4 @@ export const TABLE_FORMATS: {[Name in BackupTableName]: TableFormat<BackupRows[N
   },
 };
 
-export const BACKUP_TABLE_NAMES = Object.keys(TABLE_FORMATS) as BackupTableName[];
+export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_TABLES) as BackupTableName[];

@@ -5,7 +5,7 @@ import {sumBy} from '../../shared/utils/collections';
 import {ignoreProgress, type ProgressReporter} from '../../shared/utils/progress';
 import {compareText} from '../../shared/utils/text';
 import {createBackupError} from './backupErrors';
-import {TABLE_FORMATS} from './backupFormat';
+import {BACKUP_TABLES} from './backupFormat';
 import {parseEnvelope, type BackupEnvelope} from './parseEnvelope';
 import type {ValueCheck} from './valueChecks';
 
@@ -22,7 +22,7 @@ function createRowDecoder<Name extends BackupTableName>(
   tableName: Name,
   fileColumnNames: readonly string[],
 ): (values: unknown) => BackupRows[Name] | null {
-  const {columns, isConsistent = () => true} = TABLE_FORMATS[tableName];
+  const {columns, isConsistent = () => true} = BACKUP_TABLES[tableName];
   const fields = Object.entries<ValueCheck>(columns).map(([name, isValid]) => ({
     name,
     isValid,
@@ -52,7 +52,7 @@ function createTableDecoder(
   const rowCount = sumBy(Object.values(tables), ({rows}) => rows.length);
   let decodedCount = 0;
   return async (tableName, linkRow) => {
-    const {getKey} = TABLE_FORMATS[tableName];
+    const {getKey} = BACKUP_TABLES[tableName];
     const decodeRow = createRowDecoder(tableName, tables[tableName].columns);
     const rowsByKey = new Map<string, BackupRows[typeof tableName]>();
     // Emptying the table lets its parsed rows be collected while the next one is decoded.
@@ -102,7 +102,7 @@ async function decodeVisitDetails(
   visits.forEach(({samples}) => samples.sort((left, right) => left.tubeStart - right.tubeStart));
 }
 
-/** Validates a whole backup. Rejects with a UserFacingError that names the first fault. */
+/** Validates a whole backup. Rejects with a UserFacingError that describes the first failed check. */
 export async function readBackup(
   text: string,
   reportProgress: ProgressReporter = ignoreProgress,

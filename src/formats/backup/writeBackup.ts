@@ -5,7 +5,7 @@ import {
   BACKUP_FORMAT_MARKER,
   BACKUP_SCHEMA_VERSION,
   BACKUP_TABLE_NAMES,
-  TABLE_FORMATS,
+  BACKUP_TABLES,
 } from './backupFormat';
 
 type TextAppender = (text: string) => Promise<void>;
@@ -22,7 +22,7 @@ async function writeTable<Name extends BackupTableName>(
   readTable: BackupTableReader,
   appendText: TextAppender,
 ): Promise<void> {
-  const {columns} = TABLE_FORMATS[tableName];
+  const {columns} = BACKUP_TABLES[tableName];
   const columnNames = Object.keys(columns) as Array<keyof BackupRows[Name] & string>;
 
   function listValues(row: BackupRows[Name]): unknown[] {

@@ -8,6 +8,7 @@ import {
 import type {EpidemiologicalWeek} from '../../domain/dates';
 import type {WorkDay} from '../../domain/records';
 import {joinDetails} from '../../shared/utils/text';
+import {padToTwoDigits} from '../padToTwoDigits';
 
 const LOCALITY_TYPE_CODES: Record<LocalityType, number> = {SEAT: 1, OTHER: 2};
 
@@ -15,13 +16,9 @@ function prefixCode(code: string | number | null, name: string): string {
   return code === null ? name : `${code} - ${name}`;
 }
 
-export function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** Formats a cycle or an epidemiological week, as in `02/2027`. */
 export function formatPeriod(periodNumber: number, year: number): string {
-  return `${padNumber(periodNumber)}/${year}`;
+  return `${padToTwoDigits(periodNumber)}/${year}`;
 }
 
 /** Puts the year first, so that the files of several weeks sort by date. */
@@ -29,7 +26,7 @@ export function formatWeekForFileName(
   {year, weekNumber}: EpidemiologicalWeek,
   t: TFunction,
 ): string {
-  return `${year} ${t('terms.numberedWeek', {weekNumber: padNumber(weekNumber)})}`;
+  return `${year} ${t('terms.numberedWeek', {weekNumber: padToTwoDigits(weekNumber)})}`;
 }
 
 export function formatLocality(workDay: WorkDay): string {

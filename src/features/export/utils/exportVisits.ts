@@ -11,7 +11,10 @@ import {
 } from '../../../database/repositories/indicatorRepository';
 import {ACTIVITY_ABBREVIATIONS} from '../../../domain/codes';
 import type {VisitFilter} from '../../../domain/indicators/VisitFilter';
-import {VISIT_COLUMNS, type VisitRow} from '../../../formats/spreadsheets/columns/visitColumns';
+import {
+  VISIT_COLUMNS,
+  type SpreadsheetVisitRow,
+} from '../../../formats/spreadsheets/columns/visitColumns';
 import {createVisitCsvColumns} from '../../../formats/spreadsheets/merge-data/visitCsvColumns';
 import {
   addSummaryWorksheets,
@@ -36,7 +39,7 @@ function listFilterNameParts(filter: VisitFilter): string[] {
 async function loadVisitTable(
   {database, settings, today}: ExportContext,
   filter: VisitFilter,
-): Promise<ExportTable<VisitReference, VisitRow>> {
+): Promise<ExportTable<VisitReference, SpreadsheetVisitRow>> {
   const t = createTranslator(settings.language);
   return {
     title: t('fileExport.worksheets.visits'),

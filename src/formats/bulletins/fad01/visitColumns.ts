@@ -1,18 +1,16 @@
 import type {TFunction} from 'i18next';
 import {splitSequence} from '../../../domain/addresses';
-import {DEPOSIT_CATEGORIES, type PendingStatus, type VisitType} from '../../../domain/codes';
+import {DEPOSIT_CATEGORIES} from '../../../domain/codes';
 import type {VisitWithProperty} from '../../../domain/records';
 import type {VisitTotals} from '../../../domain/totals/computeVisitTotals';
 import {countTubes, getTubeRange, isVisitPending} from '../../../domain/visits/visitMeasures';
+import {PENDING_STATUS_CODES, VISIT_TYPE_CODES} from '../../formCodes';
 import {
   createColumn,
   createLeftAlignedColumn,
   createRotatedColumn,
   type ColumnNode,
 } from '../html/columns';
-
-const VISIT_TYPE_CODES: Record<VisitType, string> = {NORMAL: 'N', RECOVERY: 'R'};
-const PENDING_CODES: Record<PendingStatus, string | null> = {NONE: null, CLOSED: 'F', REFUSED: 'R'};
 
 /** Columns 1 to 11, the only ones that a pending visit fills. */
 export function listIdentificationColumns(
@@ -33,7 +31,7 @@ export function listIdentificationColumns(
     propertyType: properties.map(property => property.type),
     entryTime: visits.map(visit => visit.entryTime),
     visitType: visits.map(visit => VISIT_TYPE_CODES[visit.visitType]),
-    pending: visits.map(visit => PENDING_CODES[visit.pendingStatus]),
+    pending: visits.map(visit => PENDING_STATUS_CODES[visit.pendingStatus]),
   };
   return [
     createRotatedColumn(t('forms.blockNumber'), 30, cells.block),

@@ -1,4 +1,4 @@
-import {padNumber} from '../headerValues';
+import {padToTwoDigits} from '../../padToTwoDigits';
 import type {Panel} from '../html/bands';
 import type {Column} from '../html/columns';
 import {createSummaryTable} from '../html/tables';
@@ -8,7 +8,7 @@ export const BOX_HEIGHT = 22;
 
 /** The office types the boxes into SisPNCD by their numbers. */
 export function formatBoxLabel(boxNumber: number, label: string): string {
-  return `[${padNumber(boxNumber)}] ${label}`;
+  return `[${padToTwoDigits(boxNumber)}] ${label}`;
 }
 
 export function numberColumns(firstBoxNumber: number, columns: readonly Column[]): Column[] {

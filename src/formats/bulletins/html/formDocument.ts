@@ -16,7 +16,7 @@ export interface PrintContext {
   generatedAt: Timestamp;
 }
 
-export interface FormSheet {
+interface FormSheet {
   municipality: string;
   bands: readonly Band[];
 }

@@ -12,16 +12,10 @@ import {
 import {terms as englishTerms} from '../../../i18n/locales/en/terms';
 import {terms as portugueseTerms} from '../../../i18n/locales/pt-BR/terms';
 import {normalizeText} from '../../../shared/utils/text';
+import {PENDING_STATUS_CODES, VISIT_TYPE_CODES} from '../../formCodes';
 import type {CellFormat} from '../columns/Column';
 import {createCellError} from './cellErrors';
 import {rejectEmpty} from './emptyCells';
-
-export const VISIT_TYPE_CODES: Record<VisitType, string> = {NORMAL: 'N', RECOVERY: 'R'};
-export const PENDING_STATUS_CODES: Record<PendingStatus, string> = {
-  NONE: '',
-  CLOSED: 'F',
-  REFUSED: 'R',
-};
 
 const TERMS = [englishTerms, portugueseTerms];
 

@@ -3,6 +3,7 @@ import {MAX_CYCLE, MAX_YEAR, MIN_YEAR} from '../../../config/limits';
 import type {LocalDate, LocalTime} from '../../../domain/dates';
 import {createIntegerSchema} from '../../../domain/fieldSchemas';
 import {normalizeText} from '../../../shared/utils/text';
+import {padToTwoDigits} from '../../padToTwoDigits';
 import {createCellError} from './cellErrors';
 import {rejectEmpty} from './emptyCells';
 import {parseInteger} from './numberCells';
@@ -46,10 +47,6 @@ function parseMonthName(text: string): number {
 
 function expandYear(text: string): string {
   return text.length === 2 ? `20${text}` : text;
-}
-
-function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 function splitDate(text: string): DateParts | null {

@@ -16,13 +16,8 @@ import {
   isVisitPending,
 } from '../../../domain/visits/visitMeasures';
 import {memoize} from '../../../shared/utils/memoize';
-import {
-  ACTIVITY,
-  PENDING_STATUS,
-  PENDING_STATUS_CODES,
-  VISIT_TYPE,
-  VISIT_TYPE_CODES,
-} from '../cells/codeCells';
+import {PENDING_STATUS_CODES, VISIT_TYPE_CODES} from '../../formCodes';
+import {ACTIVITY, PENDING_STATUS, VISIT_TYPE} from '../cells/codeCells';
 import {CYCLE, DATE, TIME} from '../cells/dateCells';
 import {allowBlank, allowEmpty} from '../cells/emptyCells';
 import {
@@ -36,13 +31,13 @@ import {defineColumn, getHeaders, type Column} from './Column';
 import {defineCoordinateColumns} from './coordinateColumns';
 import {ADDRESS_COLUMNS, PROPERTY_COLUMNS} from './propertyColumns';
 
-export interface VisitRow {
+export interface SpreadsheetVisitRow {
   visit: Visit;
   property: Property;
   workDay: WorkDay;
 }
 
-type VisitColumns = Record<string, Column<VisitRow>>;
+type VisitColumns = Record<string, Column<SpreadsheetVisitRow>>;
 
 const CHECK_MARK = 'X';
 const DEPOSIT_COUNT = createCountFormat(MAX_DEPOSIT_COUNT);
@@ -101,13 +96,13 @@ export const DEPOSIT_COLUMNS = DEPOSIT_CATEGORIES.map(category => ({
   inspectedCount: defineColumn(
     {en: category, 'pt-BR': category},
     DEPOSIT_COUNT,
-    (row: VisitRow) => findDepositCount(row.visit, category)?.inspectedCount || null,
+    (row: SpreadsheetVisitRow) => findDepositCount(row.visit, category)?.inspectedCount || null,
     {width: 7},
   ),
   eliminatedCount: defineColumn(
     getHeaders('eliminatedCount', ` ${category}`),
     DEPOSIT_COUNT,
-    (row: VisitRow) => findDepositCount(row.visit, category)?.eliminatedCount || null,
+    (row: SpreadsheetVisitRow) => findDepositCount(row.visit, category)?.eliminatedCount || null,
   ),
 }));
 
@@ -170,7 +165,7 @@ export const DETAIL_COLUMNS = {
   positiveSampleCount: defineColumn('positiveSampleCount', TUBE_NUMBER, row =>
     countPositiveSamples(row.visit),
   ),
-  ...defineCoordinateColumns((row: VisitRow) => row.visit),
+  ...defineCoordinateColumns((row: SpreadsheetVisitRow) => row.visit),
   gpsAccuracyM: defineColumn('gpsAccuracyM', GPS_ACCURACY, row => row.visit.gpsAccuracyM),
   epidemiologicalWeek: defineColumn('epidemiologicalWeek', WEEK_NUMBER, row =>
     getWeekNumber(row.workDay.date),
@@ -178,7 +173,7 @@ export const DETAIL_COLUMNS = {
 } satisfies VisitColumns;
 
 /** The columns that describe the visit itself, as opposed to its work day or its property. */
-export const FINDING_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
+export const FINDING_COLUMNS: ReadonlyArray<Column<SpreadsheetVisitRow>> = [
   ...Object.values(ENTRY_COLUMNS),
   ...DEPOSIT_COLUMNS.map(columns => columns.inspectedCount),
   ...Object.values(INSPECTION_COLUMNS),
@@ -188,7 +183,7 @@ export const FINDING_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
 ];
 
 /** In the order of the bulletin: its header, its grid, then what the form lacks. */
-export const VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
+export const VISIT_COLUMNS: ReadonlyArray<Column<SpreadsheetVisitRow>> = [
   ...Object.values(HEADER_COLUMNS),
   ...Object.values(ADDRESS_COLUMNS),
   ...FINDING_COLUMNS,

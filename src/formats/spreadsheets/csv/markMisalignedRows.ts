@@ -16,8 +16,8 @@ function getMaxCellCount({header, leadingRows}: CsvShape): number {
 }
 
 /**
- * Sets `fault` on a row that is too long, since an unquoted delimiter has shifted its cells, and
- * on a last row that is cut short. Other short rows only omit their trailing empty cells.
+ * Sets `alignmentError` on a row that is too long, since an unquoted delimiter has shifted its
+ * cells, and on a truncated last row. Other short rows only omit their trailing empty cells.
  */
 export function* markMisalignedRows(
   batches: Iterable<RowBatch>,
@@ -33,10 +33,10 @@ export function* markMisalignedRows(
     for (const row of batch.rows) {
       const {cells} = row;
       if (cells.length > maxCellCount || !cells.slice(header.names.length).every(isEmptyCell)) {
-        row.fault = createRowMessage('extraCells');
+        row.alignmentError = createRowMessage('extraCells');
       } else if (cells.length < namedCellCount && isDataRow(row, header)) {
         if (row === unterminatedRow && !hasShortRows) {
-          row.fault = createRowMessage('truncated');
+          row.alignmentError = createRowMessage('truncated');
         }
         hasShortRows = true;
       }

@@ -1,5 +1,5 @@
 import {isConversionOf, isConvertibleText} from '../cells/convertedTexts';
-import {VISIT_COLUMNS, type VisitRow} from '../columns/visitColumns';
+import {VISIT_COLUMNS, type SpreadsheetVisitRow} from '../columns/visitColumns';
 import type {TableRow} from '../table/TableRow';
 
 /** The cells of a row that a spreadsheet program could convert, by their English header. */
@@ -7,7 +7,7 @@ type OriginalTexts = Partial<Record<string, string>>;
 
 const TEXT_COLUMNS = VISIT_COLUMNS.filter(column => column.type === 'text');
 
-export function findConvertibleTexts(row: VisitRow): OriginalTexts | null {
+export function findConvertibleTexts(row: SpreadsheetVisitRow): OriginalTexts | null {
   const entries: Array<[string, string]> = [];
   for (const column of TEXT_COLUMNS) {
     const text = column.getValue(row);

@@ -1,5 +1,5 @@
 import type {Visit} from '../../../domain/records';
-import {TABLE_FORMATS} from '../../backup/backupFormat';
+import {BACKUP_TABLES} from '../../backup/backupFormat';
 import type {ValueCheck} from '../../backup/valueChecks';
 
 // The stored fields that no bulletin column shows. Their order is part of the file format.
@@ -52,9 +52,9 @@ const MERGE_FIELD_NAMES = ['id', 'updatedAt', 'deletedAt'] as const;
 
 const VISIT_CHECKS: RecordChecks<VisitFields> = {
   columns: {
-    ...TABLE_FORMATS.visits.columns,
-    unappliedLarvicide: TABLE_FORMATS.treatments.columns.larvicideProduct,
-    unappliedAdulticide: TABLE_FORMATS.treatments.columns.adulticideProduct,
+    ...BACKUP_TABLES.visits.columns,
+    unappliedLarvicide: BACKUP_TABLES.treatments.columns.larvicideProduct,
+    unappliedAdulticide: BACKUP_TABLES.treatments.columns.adulticideProduct,
   },
 };
 
@@ -66,7 +66,7 @@ export const VISIT_FIELDS = defineFieldList(VISIT_CHECKS, [
   'unappliedAdulticide',
 ]);
 
-export const SAMPLE_FIELDS = defineFieldList(TABLE_FORMATS.samples, [
+export const SAMPLE_FIELDS = defineFieldList(BACKUP_TABLES.samples, [
   'id',
   'sampleNumber',
   'tubeStart',
@@ -77,7 +77,7 @@ export const SAMPLE_FIELDS = defineFieldList(TABLE_FORMATS.samples, [
   'resultUpdatedAt',
 ]);
 
-export const PROPERTY_FIELDS = defineFieldList(TABLE_FORMATS.properties, [
+export const PROPERTY_FIELDS = defineFieldList(BACKUP_TABLES.properties, [
   ...MERGE_FIELD_NAMES,
   'createdAt',
   'isActive',
@@ -88,7 +88,7 @@ export const PROPERTY_FIELDS = defineFieldList(TABLE_FORMATS.properties, [
   'isLowAccuracy',
 ]);
 
-export const WORK_DAY_FIELDS = defineFieldList(TABLE_FORMATS.workDays, [
+export const WORK_DAY_FIELDS = defineFieldList(BACKUP_TABLES.workDays, [
   ...MERGE_FIELD_NAMES,
   // The date column shows it too, but a spreadsheet program can swap its day and month.
   'date',

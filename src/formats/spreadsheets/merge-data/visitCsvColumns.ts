@@ -11,7 +11,7 @@ import {
   type Column,
   type ImportColumn,
 } from '../columns/Column';
-import {VISIT_COLUMNS, type VisitRow} from '../columns/visitColumns';
+import {VISIT_COLUMNS, type SpreadsheetVisitRow} from '../columns/visitColumns';
 import {formatCell} from '../csv/formatCsv';
 import {findConvertibleTexts} from './originalTexts';
 import {PROPERTY_FIELDS, SAMPLE_FIELDS, VISIT_FIELDS, WORK_DAY_FIELDS} from './storedFields';
@@ -87,10 +87,10 @@ export const MERGE_COLUMNS = {
       return texts && JSON.stringify(texts);
     },
   ),
-} satisfies Record<string, Column<VisitRow>>;
+} satisfies Record<string, Column<SpreadsheetVisitRow>>;
 
 /** The columns that describe one visit completely. */
-export const LOSSLESS_VISIT_COLUMNS: ReadonlyArray<Column<VisitRow>> = [
+export const LOSSLESS_VISIT_COLUMNS: ReadonlyArray<Column<SpreadsheetVisitRow>> = [
   ...VISIT_COLUMNS,
   ...Object.values(MERGE_COLUMNS),
 ];
@@ -109,9 +109,9 @@ export const DELETED_VISITS_COLUMN: ImportColumn<string[][] | null> = {
  */
 function assignDeletedRows(
   exportedVisits: readonly VisitReference[],
-  deletedRows: readonly VisitRow[],
-): Map<string, VisitRow[]> {
-  const rowsByVisitId = new Map<string, VisitRow[]>();
+  deletedRows: readonly SpreadsheetVisitRow[],
+): Map<string, SpreadsheetVisitRow[]> {
+  const rowsByVisitId = new Map<string, SpreadsheetVisitRow[]>();
   if (exportedVisits.length === 0) {
     return rowsByVisitId;
   }
@@ -135,13 +135,13 @@ function assignDeletedRows(
  */
 export function createVisitCsvColumns(
   exportedVisits: readonly VisitReference[],
-  deletedRows: readonly VisitRow[],
-): Array<Column<VisitRow>> {
+  deletedRows: readonly SpreadsheetVisitRow[],
+): Array<Column<SpreadsheetVisitRow>> {
   const deletedRowsByVisitId = assignDeletedRows(exportedVisits, deletedRows);
   const deletedVisitsColumn = defineColumn(
     'deletedVisits',
     DELETED_VISITS_COLUMN,
-    ({visit}: VisitRow) =>
+    ({visit}: SpreadsheetVisitRow) =>
       stringifyList(
         (deletedRowsByVisitId.get(visit.id) ?? []).map(deletedRow =>
           LOSSLESS_VISIT_COLUMNS.map(column => formatCell(column, deletedRow, 'en')),

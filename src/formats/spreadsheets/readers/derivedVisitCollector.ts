@@ -19,7 +19,7 @@ import {
   ENTRY_COLUMNS,
   FINDING_COLUMNS,
   HEADER_COLUMNS,
-  type VisitRow,
+  type SpreadsheetVisitRow,
 } from '../columns/visitColumns';
 import type {TableRow} from '../table/TableRow';
 import {PROPERTY_DEFAULTS} from './propertyTable';
@@ -119,7 +119,7 @@ function readVisit(row: TableRow, workDayId: string, propertyId: string): Visit 
   };
 }
 
-function getVisitTime({workDay, visit}: VisitRow): string {
+function getVisitTime({workDay, visit}: SpreadsheetVisitRow): string {
   return `${workDay.date} ${visit.entryTime}`;
 }
 
@@ -131,12 +131,12 @@ function getTubeKey(workDay: WorkDay, sample: Sample): string {
 export function createDerivedVisitCollector(): VisitRowCollector {
   const readCachedWorkDay = createWorkDayReader();
   const readProperty = createPropertyReader();
-  const rowsByVisitId = new Map<string, NumberedRow<VisitRow>>();
-  const rowsByWorkDayId = new Map<string, NumberedRow<VisitRow>>();
-  const latestRowsByPropertyId = new Map<string, VisitRow>();
+  const rowsByVisitId = new Map<string, NumberedRow<SpreadsheetVisitRow>>();
+  const rowsByWorkDayId = new Map<string, NumberedRow<SpreadsheetVisitRow>>();
+  const latestRowsByPropertyId = new Map<string, SpreadsheetVisitRow>();
   const usedTubeKeys = new Set<string>();
 
-  function keepRow(visitRow: NumberedRow<VisitRow>): void {
+  function keepRow(visitRow: NumberedRow<SpreadsheetVisitRow>): void {
     const {visit, property, workDay} = visitRow;
     rowsByVisitId.set(visit.id, visitRow);
     if (!rowsByWorkDayId.get(workDay.id)?.workDay.municipality) {

@@ -2,7 +2,7 @@ import {createEmptyRecordSet} from '../../../domain/records';
 import {createRowMessage} from '../cells/cellErrors';
 import type {Column} from '../columns/Column';
 import {ADDRESS_COLUMNS} from '../columns/propertyColumns';
-import {HEADER_COLUMNS, type VisitRow} from '../columns/visitColumns';
+import {HEADER_COLUMNS, type SpreadsheetVisitRow} from '../columns/visitColumns';
 import {LOSSLESS_VISIT_COLUMNS, MERGE_COLUMNS} from '../merge-data/visitCsvColumns';
 import {RowError} from '../table/TableRow';
 import {createExportedRowReader} from './readExportedRow';
@@ -11,19 +11,19 @@ import type {VisitRowCollector} from './derivedVisitCollector';
 
 interface RecordIndex<Item> {
   /** Throws RowError when an earlier row has other values for the same version of the record. */
-  assertConsistent(row: VisitRow): void;
+  assertConsistent(row: SpreadsheetVisitRow): void;
   /** Keeps the later version, since two exports may have been pasted into one file. */
-  add(row: NumberedRow<VisitRow>): void;
+  add(row: NumberedRow<SpreadsheetVisitRow>): void;
   listRecords(): Item[];
 }
 
 const {neighbourhood, ...workDayColumns} = HEADER_COLUMNS;
 
-function createRecordIndex<Name extends keyof VisitRow>(
+function createRecordIndex<Name extends keyof SpreadsheetVisitRow>(
   recordName: Name,
-  columns: ReadonlyArray<Column<VisitRow>>,
-): RecordIndex<VisitRow[Name]> {
-  const rowsById = new Map<string, NumberedRow<VisitRow>>();
+  columns: ReadonlyArray<Column<SpreadsheetVisitRow>>,
+): RecordIndex<SpreadsheetVisitRow[Name]> {
+  const rowsById = new Map<string, NumberedRow<SpreadsheetVisitRow>>();
   return {
     assertConsistent(row) {
       const {id, updatedAt} = row[recordName];
@@ -53,9 +53,9 @@ export function createExportedVisitCollector(): VisitRowCollector {
   ]);
   const workDays = createRecordIndex('workDay', Object.values(workDayColumns));
   const recordIndexes = [visits, properties, workDays];
-  const rowsBySampleId = new Map<string, NumberedRow<VisitRow>>();
+  const rowsBySampleId = new Map<string, NumberedRow<SpreadsheetVisitRow>>();
 
-  function registerSamples(visitRow: NumberedRow<VisitRow>): void {
+  function registerSamples(visitRow: NumberedRow<SpreadsheetVisitRow>): void {
     for (const {id} of visitRow.visit.samples) {
       const earlierRow = rowsBySampleId.get(id);
       if (earlierRow && (earlierRow === visitRow || earlierRow.visit.id !== visitRow.visit.id)) {

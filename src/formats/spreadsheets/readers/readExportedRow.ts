@@ -7,7 +7,7 @@ import {
   ENTRY_COLUMNS,
   HEADER_COLUMNS,
   INSPECTION_COLUMNS,
-  type VisitRow,
+  type SpreadsheetVisitRow,
 } from '../columns/visitColumns';
 import {restoreOriginalTexts} from '../merge-data/originalTexts';
 import {
@@ -78,7 +78,7 @@ function readVisit(row: TableRow, workDayId: string, propertyId: string): Visit 
   };
 }
 
-function readVisitRow(savedRow: TableRow): NumberedRow<VisitRow> {
+function readVisitRow(savedRow: TableRow): NumberedRow<SpreadsheetVisitRow> {
   const originalTexts = savedRow.read(MERGE_COLUMNS.originalTexts);
   const row = originalTexts ? restoreOriginalTexts(savedRow, originalTexts) : savedRow;
   const workDay = readWorkDay(row);
@@ -97,10 +97,12 @@ function readVisitRow(savedRow: TableRow): NumberedRow<VisitRow> {
 }
 
 /** Returns a function that reads the visit of a row with merge data, then its deleted visits. */
-export function createExportedRowReader(): (row: TableRow) => Array<NumberedRow<VisitRow>> {
+export function createExportedRowReader(): (
+  row: TableRow,
+) => Array<NumberedRow<SpreadsheetVisitRow>> {
   const nestedLayout = new TableLayout(LOSSLESS_VISIT_COLUMNS);
 
-  function readDeletedRow(lineNumber: number, cells: string[]): NumberedRow<VisitRow> {
+  function readDeletedRow(lineNumber: number, cells: string[]): NumberedRow<SpreadsheetVisitRow> {
     try {
       return readVisitRow(new TableRow(nestedLayout, {lineNumber, cells}));
     } catch (error) {

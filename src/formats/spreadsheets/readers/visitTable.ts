@@ -24,7 +24,7 @@ import {createDerivedVisitCollector} from './derivedVisitCollector';
 const ALL_COLUMNS = [...LOSSLESS_VISIT_COLUMNS, DELETED_VISITS_COLUMN];
 
 /** These follow from other columns, and import does not read them. */
-const DERIVED_COLUMNS: ImportColumn[] = [
+const COMPUTED_COLUMNS: ImportColumn[] = [
   INSPECTION_COLUMNS.isInspected,
   TREATMENT_COLUMNS.isTreated,
   DETAIL_COLUMNS.epidemiologicalWeek,
@@ -84,7 +84,7 @@ export const VISIT_TABLE: TableFormat = {
   // A record with merge data replaces the stored one, so a missing column would erase its values.
   listRequiredColumns: presentColumns =>
     presentColumns.has(MERGE_COLUMNS.visitData)
-      ? ALL_COLUMNS.filter(column => !DERIVED_COLUMNS.includes(column))
+      ? ALL_COLUMNS.filter(column => !COMPUTED_COLUMNS.includes(column))
       : REQUIRED_COLUMNS,
   identifyingColumns: [
     HEADER_COLUMNS.cycle,

@@ -7,8 +7,8 @@ export interface RawRow {
   /** One-based, as a spreadsheet program shows it. */
   lineNumber: number;
   cells: readonly string[];
-  /** Set when the cells cannot be trusted to line up with the columns. */
-  fault?: Message;
+  /** Set when the indexes of `cells` may not match those of the header. */
+  alignmentError?: Message;
 }
 
 /** Makes one row invalid. Reading continues with the next row. */

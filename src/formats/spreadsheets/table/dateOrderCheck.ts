@@ -7,7 +7,7 @@ import type {TableRow} from './TableRow';
 
 interface DateOrderCheck {
   addRow(row: TableRow): void;
-  /** Rejects the file when its dates fit only month first: `03/08` would be a wrong valid row. */
+  /** Throws when a column has only month-first dates, since `03/08` would parse as 3 August. */
   assertDayFirst(): void;
 }
 

@@ -50,13 +50,16 @@ function collectRow(
   }
 }
 
-/** Reports the fault of a row at the last named column that the row reaches. */
-function describeFault({lineNumber, cells, fault}: RawRow, header: TableHeader): InvalidRow | null {
-  if (!fault) {
+/** Reports `alignmentError` at the last named column that the row reaches. */
+function describeMisalignedRow(
+  {lineNumber, cells, alignmentError}: RawRow,
+  header: TableHeader,
+): InvalidRow | null {
+  if (!alignmentError) {
     return null;
   }
   const columnName = header.names.slice(0, cells.length).filter(Boolean).pop() ?? '';
-  return {lineNumber, columnName, cause: fault};
+  return {lineNumber, columnName, cause: alignmentError};
 }
 
 /** Reads the rows below `header`. Rejects with a UserFacingError when the whole file is invalid. */
@@ -76,7 +79,8 @@ export async function readTable(
   for (const {rows, completedFraction} of batches) {
     for (const rawRow of rows.filter(row => isDataRow(row, header))) {
       const row = new TableRow(layout, rawRow);
-      const invalidRow = describeFault(rawRow, header) ?? collectRow(collector, row, header);
+      const invalidRow =
+        describeMisalignedRow(rawRow, header) ?? collectRow(collector, row, header);
       if (invalidRow && !isTotalRow(rawRow)) {
         invalidRows.push(invalidRow);
       }

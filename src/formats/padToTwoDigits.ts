@@ -1,0 +1,3 @@
+export function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
