@@ -1,5 +1,4 @@
 import type {Worksheet} from 'exceljs';
-import Papa from 'papaparse';
 import {createFakeFileSystem} from '../dev/fakes/fakeFileSystem';
 import type {Faults} from '../dev/fakes/faults';
 import {loadExcelJs} from '../src/formats/spreadsheets/loadExcelJs';
@@ -15,15 +14,6 @@ export async function createExportContext(seedData: SeedData, faults: Faults = n
     today: TEST_TODAY,
     reportProgress: ignoreProgress,
   };
-}
-
-/** Returns each row as an object whose keys are the headers. */
-export function parseCsvRows(text: string) {
-  return Papa.parse<Record<string, string>>(text, {
-    header: true,
-    delimiter: ';',
-    skipEmptyLines: true,
-  }).data;
 }
 
 export function parseWorkbook(bytes: Uint8Array) {

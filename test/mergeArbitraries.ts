@@ -25,7 +25,7 @@ const DELETED_VERSIONS = [2, 4];
 const DATES = ['2027-03-08', '2027-03-09'];
 const HOUSE_NUMBERS = ['148', '150', 's/n'];
 const ENTRY_TIMES = ['08:00', '09:00'];
-const TRAP_CODES = ['OV-1', 'OV-2', 'OV-3'];
+const OVITRAP_CODES = ['OV-1', 'OV-2', 'OV-3'];
 
 function selectCyclically<Item>(items: Item[], index: number) {
   return items[index % items.length];
@@ -97,7 +97,10 @@ export const backupArbitrary = fc
     ),
     visits: createTableArbitrary(buildVisitVersion),
     ovitraps: createTableArbitrary((index, version) =>
-      buildOvitrap({id: `ovitrap-${index}`, code: selectCyclically(TRAP_CODES, index + version)}),
+      buildOvitrap({
+        id: `ovitrap-${index}`,
+        code: selectCyclically(OVITRAP_CODES, index + version),
+      }),
     ),
     ovitrapReadings: createTableArbitrary((index, version) =>
       buildOvitrapReading({ovitrapId: `ovitrap-${index}`, eggCount: version}),
@@ -116,6 +119,6 @@ export const spreadsheetArbitrary = fc.oneof(
       buildDerivedVisitSource({entryTime, samples: [buildSample({isPositive})]}, {date}),
     ),
   fc
-    .tuple(fc.constantFrom(...TRAP_CODES), fc.constantFrom(...DATES))
+    .tuple(fc.constantFrom(...OVITRAP_CODES), fc.constantFrom(...DATES))
     .map(([code, collectedOn]) => buildDerivedReadingSource(code, {collectedOn})),
 );

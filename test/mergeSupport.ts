@@ -25,21 +25,24 @@ import {
   type WorkDay,
 } from '../src/domain/records';
 import {exportBackup} from '../src/features/backup/utils/exportBackup';
+import {exportCsv} from '../src/features/export/utils/exportVisits';
 import {readBackup} from '../src/formats/backup/readBackup';
+import {ignoreProgress} from '../src/shared/utils/progress';
 import {
   buildOvitrap,
   buildOvitrapReading,
   buildProperty,
+  buildSettings,
   buildVisit,
   buildWorkDay,
   TEST_NOW,
+  TEST_TODAY,
 } from './factories';
+import {buildVisitRow} from './spreadsheetSupport';
 
 /** One visit with its property and its work day. */
-export function buildVisitRecords(overrides: Partial<Visit> = {}) {
-  const property = buildProperty();
-  const workDay = buildWorkDay();
-  const visit = buildVisit({propertyId: property.id, workDayId: workDay.id, ...overrides});
+export function buildVisitWithParents(overrides: Partial<Visit> = {}) {
+  const {property, workDay, visit} = buildVisitRow({visit: overrides});
   const records = {properties: [property], workDays: [workDay], visits: [visit]};
   return {property, workDay, visit, records};
 }
@@ -78,7 +81,7 @@ export function buildPropertyListSource(rows: Array<Partial<Property>>) {
   return buildDerivedSource('PROPERTIES', {properties: buildDerivedProperties(rows)});
 }
 
-/** A CSV row without ids. By default it has the natural keys of buildVisitRecords. */
+/** A CSV row without ids. By default it has the natural keys of buildVisitWithParents. */
 export function buildDerivedVisitSource(
   values: Partial<Visit> = {},
   header: Partial<WorkDay> = {},
@@ -118,6 +121,13 @@ export async function importSources(database: Database, ...sources: ImportSource
 export async function createBackupText(database: Database, now = TEST_NOW) {
   const fileSystem = createFakeFileSystem();
   return fileSystem.readText(await exportBackup(database, fileSystem, now));
+}
+
+export async function createCsvText(database: Database) {
+  const fileSystem = createFakeFileSystem();
+  const context = {database, fileSystem, settings: buildSettings(), today: TEST_TODAY};
+  const [path] = await exportCsv({...context, reportProgress: ignoreProgress}, {});
+  return fileSystem.readText(path);
 }
 
 export async function importBackupText(database: Database, text: string) {

@@ -27,7 +27,7 @@ export function listStoredProperties(database: Database) {
 }
 
 /** Returns the live visits in creation order, each with its property's number. */
-export function listStoredVisits(database: Database) {
+export function listVisitsWithHouseNumbers(database: Database) {
   return database
     .selectFrom('visits')
     .innerJoin('properties', 'properties.id', 'visits.propertyId')

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type {Language} from '../src/domain/codes';
 import type {ImportSource} from '../src/domain/merge/ImportSource';
 import type {Property, Visit, WorkDay} from '../src/domain/records';
-import type {VisitRow} from '../src/formats/spreadsheets/columns/visitColumns';
+import type {SpreadsheetVisitRow} from '../src/formats/spreadsheets/columns/visitColumns';
 import {formatCsvHeader, formatCsvRows} from '../src/formats/spreadsheets/csv/formatCsv';
 import {createVisitCsvColumns} from '../src/formats/spreadsheets/merge-data/visitCsvColumns';
 import {readCsv} from '../src/formats/spreadsheets/readCsv';
@@ -50,6 +50,7 @@ export const buildVisitCsv = (...rows: Cells[]) => buildCsv(REQUIRED_VISIT_CELLS
 export const buildPropertyCsv = (...rows: Cells[]) => buildCsv(REQUIRED_PROPERTY_CELLS, rows);
 export const buildReadingCsv = (...rows: Cells[]) => buildCsv(REQUIRED_READING_CELLS, rows);
 
+/** Returns each row as an object whose keys are the headers. */
 export function parseCsvRows(text: string) {
   return Papa.parse<Cells>(text, {delimiter: ';', header: true, skipEmptyLines: true}).data;
 }
@@ -66,7 +67,7 @@ export function buildVisitRow(
     property?: Partial<Property>;
     workDay?: Partial<WorkDay>;
   } = {},
-): VisitRow {
+): SpreadsheetVisitRow {
   const property = buildProperty(overrides.property);
   const workDay = buildWorkDay(overrides.workDay);
   const visit = buildVisit({propertyId: property.id, workDayId: workDay.id, ...overrides.visit});
@@ -74,9 +75,9 @@ export function buildVisitRow(
 }
 
 export function formatVisitCsv(
-  rows: VisitRow[],
+  rows: SpreadsheetVisitRow[],
   language: Language = 'pt-BR',
-  deletedRows: VisitRow[] = [],
+  deletedRows: SpreadsheetVisitRow[] = [],
 ) {
   const columns = createVisitCsvColumns(
     rows.map(row => row.visit),

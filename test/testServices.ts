@@ -15,7 +15,7 @@ import {TEST_NOW} from './factories';
 import {FakeDateTimePicker} from './FakeDateTimePicker';
 import {createTemporaryDirectory} from './testDatabase';
 
-export interface OutputFile {
+interface OutputFile {
   name: string;
   mimeType: string;
   text: string;
@@ -44,8 +44,8 @@ function createFakeClock() {
       timestamp += durationMs;
       monotonicMs += durationMs;
     },
-    /** Changes the phone's clock, with no time elapsing. */
-    advanceTime(durationMs: number) {
+    /** Changes `getTimestamp` but not `getMonotonicMs`, as setting the phone's clock does. */
+    shiftWallClock(durationMs: number) {
       timestamp += durationMs;
     },
   };

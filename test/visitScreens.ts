@@ -1,5 +1,5 @@
-import {openHomeLink, pressButton} from './interactions';
-import {renderApp} from './renderApp';
+import {pressButton} from './interactions';
+import {renderProperties} from './renderProperties';
 import type {SeedData} from './testDatabase';
 import type {TestServices} from './testServices';
 import {buildVisitSeed} from './visitRecords';
@@ -9,10 +9,9 @@ export function openProperty(number = '148') {
   return pressButton(new RegExp(`^Rua das Acácias, ${number}`));
 }
 
-export async function renderProperties(seedData?: SeedData, services?: TestServices) {
-  const app = await renderApp(buildVisitSeed(seedData), services);
-  await openHomeLink('Properties');
-  return app;
+/** Opens Properties on the records of buildVisitSeed. */
+export function renderSeededProperties(seedData?: SeedData, services?: TestServices) {
+  return renderProperties(buildVisitSeed(seedData), services);
 }
 
 /** Starts on Properties. */
@@ -23,14 +22,14 @@ export async function startVisit(number?: string) {
 
 /** Opens the form of a new visit to HOUSE. */
 export async function renderNewVisit(seedData?: SeedData, services?: TestServices) {
-  const app = await renderProperties(seedData, services);
+  const app = await renderSeededProperties(seedData, services);
   await startVisit();
   return app;
 }
 
 /** Opens the form of yesterday's visit to HOUSE, which `seedData` must hold. */
 export async function renderPastVisit(seedData: SeedData) {
-  const app = await renderProperties(seedData);
+  const app = await renderSeededProperties(seedData);
   await openProperty();
   await pressButton(/8 Mar/);
   return app;

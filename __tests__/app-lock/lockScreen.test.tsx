@@ -120,7 +120,7 @@ describe('a return from the background', () => {
     const {clock} = await openEditedForm();
     await setAppState('background');
     clock.elapseTime(10 * MINUTE_MS);
-    clock.advanceTime(-10 * MINUTE_MS);
+    clock.shiftWallClock(-10 * MINUTE_MS);
 
     await setAppState('active');
 
@@ -171,7 +171,7 @@ describe('the attempt delay', () => {
 
   it('survives a restart with the clock a year ahead', async () => {
     const services = await failFifthAttempt();
-    services.clock.advanceTime(YEAR_MS);
+    services.clock.shiftWallClock(YEAR_MS);
 
     await restartApp(services);
 
@@ -180,7 +180,7 @@ describe('the attempt delay', () => {
 
   it('ends on time with the clock a year back', async () => {
     const services = await failFifthAttempt();
-    services.clock.advanceTime(-YEAR_MS);
+    services.clock.shiftWallClock(-YEAR_MS);
 
     await finishDelay(services);
 

@@ -6,7 +6,7 @@ import {findSettings} from '../../src/database/repositories/settingsRepository';
 import {exportBackup} from '../../src/features/backup/utils/exportBackup';
 import {buildProperty, buildSettings, buildWorkDay, TEST_NOW} from '../../test/factories';
 import {
-  buildVisitRecords,
+  buildVisitWithParents,
   createBackupText,
   importBackupText,
   readAllRecords,
@@ -29,7 +29,7 @@ describe('a backup round trip', () => {
   });
 
   it('keeps tombstones', async () => {
-    const {visit, records} = buildVisitRecords({deletedAt: TEST_NOW});
+    const {visit, records} = buildVisitWithParents({deletedAt: TEST_NOW});
 
     const restoredDatabase = await restoreIntoNewDatabase(await openTestDatabase(records));
 

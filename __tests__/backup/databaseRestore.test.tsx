@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {sql} from '../../src/database/kysely';
 import {flushUpdates, pressButton} from '../../test/interactions';
-import {buildVisitRecords, createBackupText, readAllRecords} from '../../test/mergeSupport';
+import {buildVisitWithParents, createBackupText, readAllRecords} from '../../test/mergeSupport';
 import {launchApp} from '../../test/renderApp';
 import {openTestDatabase} from '../../test/testDatabase';
 import {createTestServices} from '../../test/testServices';
 
-const {records} = buildVisitRecords();
+const {records} = buildVisitWithParents();
 
 async function launchWithLostKey() {
   const services = createTestServices();

@@ -11,13 +11,13 @@ import {
   buildTreatment,
   TEST_NOW,
 } from '../../test/factories';
-import {buildVisitRecords, createBackupText, importBackupText} from '../../test/mergeSupport';
+import {buildVisitWithParents, createBackupText, importBackupText} from '../../test/mergeSupport';
 import {openTestDatabase} from '../../test/testDatabase';
 
 let validText;
 
 beforeAll(async () => {
-  const {property, workDay, records} = buildVisitRecords({
+  const {property, workDay, records} = buildVisitWithParents({
     depositCounts: [buildDepositCount()],
     samples: [buildSample({isPositive: true})],
     treatment: buildTreatment(),

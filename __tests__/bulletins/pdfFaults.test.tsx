@@ -72,7 +72,7 @@ it.each([
   const {services} = await renderBulletins();
   await pressButton(GENERATE_FAD01);
 
-  services.clock.advanceTime(offsetMs);
+  services.clock.shiftWallClock(offsetMs);
   await setAppState('active');
   await editFirstVisit();
 

@@ -128,7 +128,7 @@ describe('dashboard filters', () => {
       const {services} = await renderDashboard(VISITS);
       await selectFilter('Period', 'Today');
 
-      services.clock.advanceTime(dayCount * DAY_MS);
+      services.clock.shiftWallClock(dayCount * DAY_MS);
       await setAppState('active');
 
       expect(screen.getByRole('button', {name: 'Period: 09/03/2027'})).toBeOnTheScreen();

@@ -53,7 +53,7 @@ describe('a visit draft after the process is killed', () => {
   it('is saved the next day with the work day, time and location at which it was filled', async () => {
     const {database, services} = await renderFilledVisit();
     screen.unmount();
-    services.clock.advanceTime(25 * 60 * 60 * 1000);
+    services.clock.shiftWallClock(25 * 60 * 60 * 1000);
     services.locationProvider.emitPosition({latitude: -21, longitude: -45});
     await launchApp(services);
     await pressButton('Resume');

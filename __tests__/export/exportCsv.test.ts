@@ -1,12 +1,13 @@
 import type {Faults} from '../../dev/fakes/faults';
 import type {VisitFilter} from '../../src/domain/indicators/VisitFilter';
 import {exportCsv} from '../../src/features/export/utils/exportVisits';
-import {createExportContext, parseCsvRows} from '../../test/exportedFiles';
+import {createExportContext} from '../../test/exportedFiles';
 import {
   buildVisitRecords,
   describeSurvey,
   type VisitDescription,
 } from '../../test/indicatorRecords';
+import {parseCsvRows} from '../../test/spreadsheetSupport';
 
 async function exportText(descriptions: VisitDescription[], filter: VisitFilter = {}) {
   const context = await createExportContext(buildVisitRecords(descriptions));

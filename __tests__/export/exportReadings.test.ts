@@ -1,11 +1,7 @@
 import {exportReadings} from '../../src/features/export/utils/exportReadings';
-import {
-  createExportContext,
-  parseCsvRows,
-  parseWorkbook,
-  readWorksheetRows,
-} from '../../test/exportedFiles';
+import {createExportContext, parseWorkbook, readWorksheetRows} from '../../test/exportedFiles';
 import {buildOvitrap, buildOvitrapReading} from '../../test/factories';
+import {parseCsvRows} from '../../test/spreadsheetSupport';
 
 const OVITRAP = buildOvitrap({code: '007'});
 const SEED_DATA = {

@@ -2,9 +2,10 @@
 import {screen} from '@testing-library/react-native';
 import {waitForSharedFile} from '../../test/bulletinScreens';
 import {shareExport} from '../../test/dashboardScreen';
-import {parseCsvRows, parseWorkbook, readWorksheetRows} from '../../test/exportedFiles';
+import {parseWorkbook, readWorksheetRows} from '../../test/exportedFiles';
 import {openHomeLink, pressButton} from '../../test/interactions';
 import {renderApp, restartApp} from '../../test/renderApp';
+import {parseCsvRows} from '../../test/spreadsheetSupport';
 import {createTestServices} from '../../test/testServices';
 import {HOUSE, WORK_DAY} from '../../test/visitRecords';
 import {startVisit} from '../../test/visitScreens';
@@ -19,7 +20,7 @@ describe.each([
   async function saveLateVisit() {
     setTimeZone(timeZone);
     const services = createTestServices();
-    services.clock.advanceTime(Date.parse(instant) - services.clock.getTimestamp());
+    services.clock.shiftWallClock(Date.parse(instant) - services.clock.getTimestamp());
     await renderApp({properties: [HOUSE], workDays: [WORK_DAY]}, services);
     await openHomeLink('Properties');
     await startVisit();

@@ -27,7 +27,7 @@ const visits = [
 const records = {properties, workDays: [workDay], visits, ovitraps: [buildOvitrap()]};
 
 async function shiftDate(services: TestServices, dayCount: number) {
-  services.clock.advanceTime(dayCount * DAY_MS);
+  services.clock.shiftWallClock(dayCount * DAY_MS);
   await setAppState('active');
 }
 

@@ -3,7 +3,7 @@ import {buildProperty, TEST_NOW} from '../../test/factories';
 import {renderImportPreview} from '../../test/importSupport';
 import {enterText, flushUpdates, pressButton} from '../../test/interactions';
 import {
-  buildVisitRecords,
+  buildVisitWithParents,
   countLiveRecords,
   createBackupText,
   readAllRecords,
@@ -12,7 +12,7 @@ import {renderApp} from '../../test/renderApp';
 import {openTestDatabase} from '../../test/testDatabase';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const {visit, records} = buildVisitRecords();
+const {visit, records} = buildVisitWithParents();
 
 async function createAgentBackup(recordSet, {now = TEST_NOW, ...settings} = {}) {
   const seedData = {...recordSet, settings: {agentName: 'Bruno Lima', ...settings}};
@@ -70,7 +70,7 @@ describe('an import', () => {
   it("merges several agents' files at once", async () => {
     const {database} = await renderImportPreview({
       'a.json': await createAgentBackup(records),
-      'b.json': await createAgentBackup(buildVisitRecords().records),
+      'b.json': await createAgentBackup(buildVisitWithParents().records),
     });
 
     await confirmImport();

@@ -5,7 +5,7 @@ import {CancellationError} from '../../src/shared/utils/errors';
 import {TEST_NOW} from '../../test/factories';
 import {
   buildSource,
-  buildVisitRecords,
+  buildVisitWithParents,
   buildDerivedVisitSource,
   importSources,
   readAllRecords,
@@ -19,7 +19,7 @@ it.each([
   const database = await openTestDatabase();
   await importSources(database, buildDerivedVisitSource());
   const recordsBefore = await readAllRecords(database);
-  const sources = [buildVisitRecords().records, generateDataset('demo', 1, TEST_NOW)];
+  const sources = [buildVisitWithParents().records, generateDataset('demo', 1, TEST_NOW)];
   const plan = await planMerge(
     database,
     sources.map(records => buildSource(records)),

@@ -1,16 +1,14 @@
 import Papa from 'papaparse';
 import {generateDataset} from '../../dev/datasets/storeDataset';
-import {createFakeFileSystem} from '../../dev/fakes/fakeFileSystem';
 import {deleteVisit} from '../../src/database/repositories/visitRepository';
-import {exportCsv} from '../../src/features/export/utils/exportVisits';
 import {readBackup} from '../../src/formats/backup/readBackup';
 import {VISIT_COLUMNS} from '../../src/formats/spreadsheets/columns/visitColumns';
 import {readCsv} from '../../src/formats/spreadsheets/readCsv';
-import {ignoreProgress} from '../../src/shared/utils/progress';
-import {buildSettings, TEST_NOW, TEST_TODAY} from '../../test/factories';
+import {TEST_NOW} from '../../test/factories';
 import {
   countLiveRecords,
   createBackupText,
+  createCsvText,
   importSources,
   readAllRecords,
 } from '../../test/mergeSupport';
@@ -31,28 +29,14 @@ async function createBackupSource(database) {
   return readBackup(await createBackupText(database));
 }
 
-async function createCsvText(database) {
-  const fileSystem = createFakeFileSystem();
-  const settings = buildSettings();
-  const context = {
-    database,
-    fileSystem,
-    settings,
-    today: TEST_TODAY,
-    reportProgress: ignoreProgress,
-  };
-  const [path] = await exportCsv(context, {});
-  return fileSystem.readText(path);
-}
-
 async function createCsvSource(database) {
-  return readCsv(await createCsvText(database), ignoreProgress);
+  return readCsv(await createCsvText(database));
 }
 
 async function createCsvSourceWithoutIds(database) {
   const {data: rows} = Papa.parse(await createCsvText(database), {delimiter: ';'});
   const visibleRows = rows.map(cells => cells.slice(0, VISIT_COLUMNS.length));
-  return readCsv(Papa.unparse(visibleRows, {delimiter: ';'}), ignoreProgress);
+  return readCsv(Papa.unparse(visibleRows, {delimiter: ';'}));
 }
 
 it.each([

@@ -10,7 +10,7 @@ import {
 } from '../../test/factories';
 import {
   buildSource,
-  buildVisitRecords,
+  buildVisitWithParents,
   importSources,
   readAllRecords,
 } from '../../test/mergeSupport';
@@ -44,7 +44,7 @@ describe('two versions of one record', () => {
   });
 
   it('replaces a visit together with its counts, samples and treatment', async () => {
-    const {visit, records} = buildVisitRecords({
+    const {visit, records} = buildVisitWithParents({
       depositCounts: [buildDepositCount({category: 'A1'}), buildDepositCount({category: 'B'})],
       samples: [buildSample()],
       treatment: buildTreatment({larvicideGrams: 2}),
@@ -126,7 +126,7 @@ describe('the plan', () => {
   });
 
   it('reads no record that the file cannot affect', async () => {
-    const {property, records} = buildVisitRecords();
+    const {property, records} = buildVisitWithParents();
     const otherWorkDay = buildWorkDay({date: '2027-01-05'});
     const database = await openTestDatabase({
       properties: [property, buildProperty({number: '900'})],

@@ -4,7 +4,7 @@ import {buildDepositCount, buildProperty, TEST_NOW} from '../../test/factories';
 import {
   buildPropertyListSource,
   buildSource,
-  buildVisitRecords,
+  buildVisitWithParents,
   buildDerivedVisitSource,
   countLiveRecords,
   importSources,
@@ -119,7 +119,7 @@ describe('a derived visit', () => {
   const depositCounts = [buildDepositCount()];
 
   it('is a second visit when its entry time differs', async () => {
-    const database = await openTestDatabase(buildVisitRecords().records);
+    const database = await openTestDatabase(buildVisitWithParents().records);
 
     await importSources(database, buildDerivedVisitSource({entryTime: '15:30'}));
 
@@ -129,7 +129,7 @@ describe('a derived visit', () => {
   it.each(['before', 'after'])(
     "matches a visit made outside its work day's neighbourhood when it arrives %s the backup",
     async order => {
-      const {workDay, records} = buildVisitRecords();
+      const {workDay, records} = buildVisitWithParents();
       const backup = buildSource({...records, workDays: [{...workDay, neighbourhood: 'Centro'}]});
       const [firstSource, secondSource] = {
         before: [buildDerivedVisitSource(), backup],
@@ -145,7 +145,7 @@ describe('a derived visit', () => {
   );
 
   it('adds no deposits to a visit that was saved with none', async () => {
-    const {visit, records} = buildVisitRecords();
+    const {visit, records} = buildVisitWithParents();
     const database = await openTestDatabase(records);
 
     await importSources(database, buildDerivedVisitSource({depositCounts}));

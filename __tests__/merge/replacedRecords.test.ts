@@ -3,7 +3,7 @@ import {buildProperty, buildSample, buildVisit, buildWorkDay, TEST_NOW} from '..
 import {
   buildPropertyListSource,
   buildSource,
-  buildVisitRecords,
+  buildVisitWithParents,
   buildDerivedVisitSource,
   countLiveRecords,
   importSources,
@@ -12,7 +12,7 @@ import {
 import {openTestDatabase} from '../../test/testDatabase';
 
 const samples = [buildSample()];
-const {property, visit, records} = buildVisitRecords({samples});
+const {property, visit, records} = buildVisitWithParents({samples});
 
 async function openDatabaseWithDerivedRecords(source = buildDerivedVisitSource({samples})) {
   const database = await openTestDatabase();

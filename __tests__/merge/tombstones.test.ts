@@ -1,7 +1,7 @@
 import {buildOvitrap, buildOvitrapReading, buildProperty, TEST_NOW} from '../../test/factories';
 import {
   buildSource,
-  buildVisitRecords,
+  buildVisitWithParents,
   buildDerivedVisitSource,
   countLiveRecords,
   importSources,
@@ -12,7 +12,7 @@ function toTombstone(record) {
   return {...record, deletedAt: TEST_NOW, updatedAt: TEST_NOW};
 }
 
-const {property, workDay, visit, records} = buildVisitRecords();
+const {property, workDay, visit, records} = buildVisitWithParents();
 const recordsWithDeletedVisit = {...records, visits: [toTombstone(visit)]};
 
 describe('a deleted visit', () => {

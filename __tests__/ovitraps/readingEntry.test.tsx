@@ -73,7 +73,7 @@ describe('a new reading', () => {
 
   it('keeps the date on screen when midnight passes', async () => {
     const {database, services} = await startReadings();
-    services.clock.advanceTime(DAY_MS);
+    services.clock.shiftWallClock(DAY_MS);
     await setAppState('active');
 
     await submitCount('5');

@@ -12,7 +12,7 @@ import {
   buildHouses,
   buildVisits,
   listStoredProperties,
-  listStoredVisits,
+  listVisitsWithHouseNumbers,
 } from '../../test/propertyFixtures';
 import {renderProperties} from '../../test/renderProperties';
 import {createTestServices} from '../../test/testServices';
@@ -35,7 +35,7 @@ describe('presses to a stored visit', () => {
 
     await pressButton('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([
       {number: '10', pendingStatus: 'NONE', entryTime: '09:42', latitude: -19.91852},
     ]);
   });
@@ -45,7 +45,7 @@ describe('presses to a stored visit', () => {
 
     await pressButton('Closed');
 
-    expect(await listStoredVisits(database)).toMatchObject([
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([
       {number: '10', pendingStatus: 'CLOSED'},
     ]);
   });
@@ -55,7 +55,7 @@ describe('presses to a stored visit', () => {
 
     await pressButton('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([
       {number: '10'},
       {number: '12'},
       {number: '14'},
@@ -98,7 +98,7 @@ describe('a second tap', () => {
       fireEvent.press(button);
     });
 
-    expect(await listStoredVisits(database)).toHaveLength(3);
+    expect(await listVisitsWithHouseNumbers(database)).toHaveLength(3);
   });
 
   it('records nothing when the first save has already finished', async () => {
@@ -108,7 +108,7 @@ describe('a second tap', () => {
     expect(screen.getByLabelText('Next property: Rua das Acácias, 12')).toBeOnTheScreen();
     await pressImmediately('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([{number: '10'}]);
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([{number: '10'}]);
   });
 
   it('records nothing when it lands on the bar as the visit form closes', async () => {
@@ -118,7 +118,7 @@ describe('a second tap', () => {
     await pressAndStopTimers('Save visit');
     await pressImmediately('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([{number: '10'}]);
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([{number: '10'}]);
   });
 });
 
@@ -156,7 +156,7 @@ describe('a predicted house', () => {
     await enterText(NUMBER_LABEL, '10');
     await pressButton('No deposits');
 
-    expect((await listStoredVisits(database))[2].propertyId).toBe(houses[0].id);
+    expect((await listVisitsWithHouseNumbers(database))[2].propertyId).toBe(houses[0].id);
   });
 
   it('reactivates a deactivated property at that address', async () => {
@@ -191,7 +191,7 @@ describe('a predicted house', () => {
     await pressButton('Undo');
 
     expect(await listStoredProperties(database)).toHaveLength(2);
-    expect(await listStoredVisits(database)).toHaveLength(2);
+    expect(await listVisitsWithHouseNumbers(database)).toHaveLength(2);
   });
 
   it('is removed by Undo after the visit form too', async () => {
@@ -249,7 +249,7 @@ describe('recovery', () => {
 
     await pressButton('No deposits');
 
-    expect((await listStoredVisits(database))[2]).toMatchObject({
+    expect((await listVisitsWithHouseNumbers(database))[2]).toMatchObject({
       number: '10',
       visitType: 'RECOVERY',
     });
@@ -270,13 +270,13 @@ describe('location', () => {
     const {database, services} = await renderProperties(unvisitedBlock);
     await pressButton('No deposits');
 
-    services.clock.advanceTime(40_000);
+    services.clock.shiftWallClock(40_000);
     await triggerEvent(() =>
       services.locationProvider.emitPosition({latitude: -19.9187, longitude: -43.9388}),
     );
     await pressButton('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([
       {latitude: -19.91852, isLowAccuracy: 0},
       {latitude: -19.9187, isLowAccuracy: 0},
     ]);
@@ -289,7 +289,7 @@ describe('location', () => {
 
     await pressButton('No deposits');
 
-    expect(await listStoredVisits(database)).toMatchObject([{latitude: null}]);
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([{latitude: null}]);
     expect(screen.getByText('Location off – record saved without coordinates.')).toBeOnTheScreen();
   });
 });
@@ -314,7 +314,7 @@ describe('faults', () => {
   ])('asks for a work day when %s', async (_title, durationMs) => {
     const {services} = await renderProperties(unvisitedBlock);
 
-    services.clock.advanceTime(durationMs);
+    services.clock.shiftWallClock(durationMs);
     await setAppState('active');
 
     expect(await screen.findByRole('button', {name: 'Open today’s work day'})).toBeOnTheScreen();

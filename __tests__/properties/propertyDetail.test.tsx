@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {buildOvitrap, buildProperty, buildWorkDay} from '../../test/factories';
 import {pressButton, selectOption} from '../../test/interactions';
-import {buildVisits, listStoredProperties, listStoredVisits} from '../../test/propertyFixtures';
+import {
+  buildVisits,
+  listStoredProperties,
+  listVisitsWithHouseNumbers,
+} from '../../test/propertyFixtures';
 import {renderProperties} from '../../test/renderProperties';
 import type {SeedData} from '../../test/testDatabase';
 
@@ -30,7 +34,7 @@ it('asks for a work day before the first visit of the day', async () => {
   await pressButton('Open work day');
   await pressButton('Save visit');
 
-  expect(await listStoredVisits(database)).toMatchObject([{number: '148'}]);
+  expect(await listVisitsWithHouseNumbers(database)).toMatchObject([{number: '148'}]);
 });
 
 it('deletes a property that has no visits', async () => {

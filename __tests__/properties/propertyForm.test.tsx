@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildProperty, buildWorkDay, TEST_NOW} from '../../test/factories';
 import {enterText, openHomeLink, pressButton, triggerEvent} from '../../test/interactions';
-import {listStoredProperties, listStoredVisits} from '../../test/propertyFixtures';
+import {listStoredProperties, listVisitsWithHouseNumbers} from '../../test/propertyFixtures';
 import {restartApp} from '../../test/renderApp';
 import {renderProperties} from '../../test/renderProperties';
 import type {SeedData} from '../../test/testDatabase';
@@ -67,7 +67,7 @@ describe('a new property', () => {
     await pressButton('Save and visit');
     await pressButton('Save visit');
 
-    expect(await listStoredVisits(database)).toMatchObject([{number: '150'}]);
+    expect(await listVisitsWithHouseNumbers(database)).toMatchObject([{number: '150'}]);
   });
 
   it('is stored once after a double tap', async () => {
@@ -204,7 +204,7 @@ describe('faults', () => {
     const {services} = await renderNewForm({workDays: [buildWorkDay()]});
     await enterText('Number', '150');
 
-    services.clock.advanceTime(DAY_MS);
+    services.clock.shiftWallClock(DAY_MS);
     await pressButton('Save and visit');
 
     expect(await screen.findByRole('button', {name: 'Open work day'})).toBeOnTheScreen();
@@ -214,7 +214,7 @@ describe('faults', () => {
     const {database, services} = await renderEditForm();
     await enterText('Number', '150');
 
-    services.clock.advanceTime(-DAY_MS);
+    services.clock.shiftWallClock(-DAY_MS);
     await pressButton('Save');
 
     expect(await listStoredProperties(database)).toMatchObject([{updatedAt: TEST_NOW + 1}]);

@@ -3,7 +3,7 @@ import type {LocationScenario} from '../../dev/fakes/fakeLocationProvider';
 import {openHomeLink, pressButton} from '../../test/interactions';
 import {restartApp} from '../../test/renderApp';
 import {createTestServices} from '../../test/testServices';
-import {renderProperties} from '../../test/visitScreens';
+import {renderSeededProperties} from '../../test/visitScreens';
 
 const REASON_TITLE = 'Record where you are';
 
@@ -12,7 +12,7 @@ async function openPropertiesWithLocation(scenario: LocationScenario) {
   services.locationProvider.setScenario(scenario);
   jest.spyOn(services.locationProvider, 'requestPermission');
   jest.spyOn(services.locationProvider, 'openSystemSettings');
-  await renderProperties({}, services);
+  await renderSeededProperties({}, services);
   return services;
 }
 

@@ -94,7 +94,7 @@ describe('a malformed file', () => {
       HEADER + '\nx'.repeat(20_001),
       /20,000 rows .* line 2, column Quart/,
     ],
-  ])('is rejected for %s', async (_fault, text, expectedMessage) => {
+  ])('is rejected for %s', async (_cause, text, expectedMessage) => {
     expect(await getRejectionMessage(readCsv(text))).toMatch(expectedMessage);
   });
 

@@ -4,13 +4,13 @@ import {TEST_NOW} from '../../test/factories';
 import {pressButton, setAppState, triggerEvent} from '../../test/interactions';
 import {createTestServices} from '../../test/testServices';
 import {buildNextHouseVisit, listStoredVisits} from '../../test/visitRecords';
-import {renderNewVisit, renderProperties} from '../../test/visitScreens';
+import {renderNewVisit, renderSeededProperties} from '../../test/visitScreens';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('saving a new visit', () => {
   it('takes three presses from the next-property bar for a house with one deposit', async () => {
-    const {database} = await renderProperties({visits: [buildNextHouseVisit()]});
+    const {database} = await renderSeededProperties({visits: [buildNextHouseVisit()]});
 
     await pressButton('Visit');
     await pressButton('Increase B inspected');
@@ -92,7 +92,7 @@ describe('saving a new visit', () => {
     'keeps the work day, entry time and fix when %s with the form open',
     async (_event, durationMs) => {
       const {database, services} = await renderNewVisit();
-      services.clock.advanceTime(durationMs);
+      services.clock.shiftWallClock(durationMs);
       await setAppState('active');
 
       await pressButton('Save visit');
@@ -106,7 +106,7 @@ describe('saving a new visit', () => {
   it('names the bulletin’s date once midnight has passed', async () => {
     const {services} = await renderNewVisit();
 
-    services.clock.advanceTime(DAY_MS);
+    services.clock.shiftWallClock(DAY_MS);
     await setAppState('active');
 
     expect(screen.getByText('This visit goes on the bulletin of 09/03/2027.')).toBeOnTheScreen();

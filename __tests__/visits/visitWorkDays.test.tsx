@@ -9,7 +9,7 @@ import {
   listStoredVisits,
   PAST_WORK_DAY,
 } from '../../test/visitRecords';
-import {openProperty, renderProperties, startVisit} from '../../test/visitScreens';
+import {openProperty, renderSeededProperties, startVisit} from '../../test/visitScreens';
 
 describe('a property outside the work day’s neighbourhood', () => {
   const OFFER_TITLE = 'Open a work day in Centro?';
@@ -19,7 +19,7 @@ describe('a property outside the work day’s neighbourhood', () => {
   ];
 
   it('continues on a new work day there when the offer is accepted', async () => {
-    await renderProperties({properties});
+    await renderSeededProperties({properties});
     await startVisit('20');
 
     await pressButton('Open work day');
@@ -30,7 +30,7 @@ describe('a property outside the work day’s neighbourhood', () => {
   });
 
   it('gets no second offer after the first is declined', async () => {
-    await renderProperties({properties});
+    await renderSeededProperties({properties});
     await startVisit('20');
     await pressButton('Not now');
     await pressButton('Back');
@@ -41,7 +41,7 @@ describe('a property outside the work day’s neighbourhood', () => {
   });
 
   it('gets no offer when the work day already has a visit there', async () => {
-    await renderProperties({
+    await renderSeededProperties({
       properties,
       visits: [buildNextHouseVisit({propertyId: properties[1].id})],
     });
@@ -82,7 +82,7 @@ describe('a visit added to a past work day', () => {
 describe('a LIRAa day', () => {
   it('says that a strategic point is excluded', async () => {
     const workDay = buildWorkDay({activity: 'LIRAA'});
-    await renderProperties({
+    await renderSeededProperties({
       settings: {lastOpenedWorkDayId: workDay.id},
       workDays: [workDay],
       properties: [buildProperty({number: '20', type: 'PE'})],
