@@ -15,7 +15,7 @@ it('restores every record from a backup after all data is deleted', async () => 
   const recordsBefore = await readRecords();
   await openHomeLink('Settings');
   await pressButton(/^Share backup/);
-  await screen.findByText('Backup shared.');
+  await screen.findByText('Backup shared');
   await pressButton(/^Delete all data/);
   await enterText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete all');

@@ -27,7 +27,7 @@ describe('the backup section', () => {
 
     await pressButton(/^Save to device/);
 
-    await screen.findByText('Backup saved.');
+    await screen.findByText('Backup saved');
     expect(services.filePicker.savedFiles).toMatchObject([
       {name: 'Tubito-backup_2027-03-09_09-42_Ana-Souza.json', mimeType: 'application/json'},
     ]);
@@ -83,7 +83,7 @@ describe('the reminder on Home', () => {
 
     await pressButton(/^Share backup/);
 
-    await screen.findByText('Backup shared.');
+    await screen.findByText('Backup shared');
     await waitFor(() => expect(screen.queryByText(REMINDER)).toBeNull());
   });
 });

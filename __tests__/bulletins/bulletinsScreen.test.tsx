@@ -13,10 +13,10 @@ function renderTwoAgents() {
 }
 
 describe('the list', () => {
-  it('offers to start a work day when there is none', async () => {
+  it('offers to open a work day when there is none', async () => {
     await renderBulletins([]);
 
-    await pressButton('Start a work day');
+    await pressButton('Open a work day');
 
     expect(await screen.findByRole('button', {name: 'Open work day'})).toBeOnTheScreen();
   });

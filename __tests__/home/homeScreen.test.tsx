@@ -125,7 +125,7 @@ describe('Home', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('Start your work day')).toBeOnTheScreen();
+    expect(screen.getByText('Open your work day')).toBeOnTheScreen();
   });
 });
 

@@ -21,7 +21,7 @@ async function createAgentBackup(recordSet, {now = TEST_NOW, ...settings} = {}) 
 
 async function confirmImport(buttonName = 'Import') {
   await pressButton(buttonName);
-  await screen.findByText('Import complete.');
+  await screen.findByText('Import complete');
   await flushUpdates();
 }
 

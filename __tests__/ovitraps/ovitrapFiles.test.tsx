@@ -33,7 +33,7 @@ describe('the ovitrap files menu', () => {
 
   it('shares the sheet of the chosen week as a PDF', async () => {
     const services = await openFilesMenu();
-    await pressButton(/Weekly sheet/);
+    await pressButton(/Weekly bulletin/);
 
     await selectOption('Week 10 of 2027');
 
@@ -69,7 +69,7 @@ describe('the ovitrap files menu', () => {
     services.faults.delete('READ_FAILURE');
     await pressButton('Import and export');
 
-    await pressButton(/Weekly sheet/);
+    await pressButton(/Weekly bulletin/);
 
     expect(screen.getByRole('radio', {name: 'Week 10 of 2027'})).toBeOnTheScreen();
   });

@@ -98,7 +98,7 @@ describe('the work day screen', () => {
 
     await pressButton('Delete');
 
-    expect(screen.getByText('Start your work day')).toBeOnTheScreen();
+    expect(screen.getByText('Open your work day')).toBeOnTheScreen();
   });
 
   it('does not offer to delete a work day that has visits', async () => {

@@ -11,7 +11,7 @@ defineScreenshots('bulletins', async ({preview, t, captureState, captureAllWidth
   await preview.pressButton(t('bulletins.weeklySummary.label', {weekNumber: 10}));
   await captureState('bulletins-weekly-summary');
   await preview.enableFault('PDF_STALL');
-  await preview.pressButton(new RegExp(`^${t('bulletins.allAgents')}`));
+  await preview.pressButton(new RegExp(`^${t('terms.allAgents')}`));
   await captureState('bulletins-weekly-summary-busy');
 
   await preview.enableFault('PDF_FAILURE');

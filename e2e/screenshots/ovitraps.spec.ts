@@ -135,7 +135,7 @@ defineScreenshots('ovitrap grid', async context => {
 
   await preview.pressButton(new RegExp(`^${t('ovitraps.map.period')}`));
   await captureState('ovitraps-map-period');
-  await preview.selectOption(t('ovitraps.map.week', {weekNumber: 10, year: 2027}));
+  await preview.selectOption(t('terms.weekOfYear', {weekNumber: 10, year: 2027}));
   await preview.pressButton(t('ovitraps.map.zoomIn'));
   await captureState('ovitraps-map-week');
 });

@@ -27,7 +27,7 @@ export function BackupStatusRow(): ReactElement {
       icon={isOverdue ? 'alert-circle-outline' : 'shield-checkmark-outline'}
       tone={isOverdue ? 'warning' : 'success'}
       title={t(isOverdue ? 'backup.status.overdue' : 'backup.status.last')}
-      description={t('backup.status.date', {
+      description={t('common.dateAtTime', {
         date: formatLocalizedDate(lastBackupAt, 'dayMonthYear', language),
         time: toLocalTime(lastBackupAt),
       })}

@@ -13,7 +13,7 @@ export function BulletinFilterChips({list}: BulletinFilterChipsProps): ReactElem
   const {filter, setFilter, agentNames, outdatedCount} = list;
   const {t} = useTranslation();
   const [isAgentChoiceOpen, setIsAgentChoiceOpen] = useState(false);
-  const allAgentsLabel = t('bulletins.allAgents');
+  const allAgentsLabel = t('terms.allAgents');
   return (
     <>
       <ChipBar>

@@ -18,7 +18,7 @@ export function NoBulletinsMessage({
   const navigation = useAppNavigation();
   const state = hasWorkDays ? 'upToDate' : 'empty';
 
-  function startWorkDay(): void {
+  function openWorkDayForm(): void {
     navigation.navigate('WorkDayForm', {next: {route: 'WorkDayDetail'}});
   }
 
@@ -31,7 +31,7 @@ export function NoBulletinsMessage({
     >
       <ActionButton
         label={t(`bulletins.${state}.action`)}
-        onPress={hasWorkDays ? onClearFilter : startWorkDay}
+        onPress={hasWorkDays ? onClearFilter : openWorkDayForm}
       />
     </CenteredMessage>
   );

@@ -32,7 +32,7 @@ export function WeekHeading({
   const visitCount = sumBy(week.workloads, workload => workload.visitCount);
   const isBusy = activeRequest?.kind === 'FAD07' && activeRequest.week.startDate === startDate;
   const isWithinMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  const dateRange = t('bulletins.dateRange', {
+  const dateRange = t('common.dateRange', {
     startDate: formatLocalizedDate(startDate, isWithinMonth ? 'day' : 'dayMonth', language),
     endDate: formatLocalizedDate(endDate, 'dayMonth', language),
   });

@@ -38,7 +38,7 @@ export function WeeklySummaryBottomSheet({
         <ListRow
           icon="people-outline"
           tone="danger"
-          title={t('bulletins.allAgents')}
+          title={t('terms.allAgents')}
           description={t('terms.visitCount', {count: totalVisitCount})}
           onPress={() => selectAgent(null)}
         />

@@ -32,7 +32,7 @@ export function useFilterLabels(filter: VisitFilter): Record<FilterName, string 
   return {
     period: getPeriodLabel(),
     neighbourhood: filter.neighbourhood,
-    cycle: filter.cycle && t('dashboard.cycleOfYear', filter.cycle),
+    cycle: filter.cycle && t('terms.cycleOfYear', filter.cycle),
     activity: filter.activity && ACTIVITY_ABBREVIATIONS[filter.activity],
     agent: filter.agentName,
   };

@@ -40,7 +40,7 @@ export function DashboardScreen({navigation}: RouteProps<'Dashboard'>): ReactEle
           )}
           <IconButton
             icon="download-outline"
-            label={t('dashboard.importFiles')}
+            label={t('fileImport.title')}
             onPress={() => navigation.navigate('Import')}
           />
         </>

@@ -37,7 +37,7 @@ export function CurrentWorkDayRow({
             {formatLocalizedDate(today, 'longWeekday', language)}
           </AppText>
           <AppText variant="title" numberOfLines={3}>
-            {currentWorkDay?.neighbourhood ?? t('home.startWorkDay')}
+            {currentWorkDay?.neighbourhood ?? t('home.openWorkDay')}
           </AppText>
         </View>
         {currentWorkDay && (

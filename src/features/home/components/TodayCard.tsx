@@ -16,45 +16,47 @@ import {CurrentWorkDayRow} from './CurrentWorkDayRow';
 interface TodayCardProps {
   today: LocalDate;
   summary: HomeSummary;
-  onStartWorkDay(): void;
+  onOpenWorkDayForm(): void;
 }
 
-export const TodayCard = memo(({today, summary, onStartWorkDay}: TodayCardProps): ReactElement => {
-  const {t} = useTranslation();
-  const {showToast} = useFeedback();
-  const navigation = useAppNavigation();
-  const {currentWorkDay, otherWorkDays} = summary;
+export const TodayCard = memo(
+  ({today, summary, onOpenWorkDayForm}: TodayCardProps): ReactElement => {
+    const {t} = useTranslation();
+    const {showToast} = useFeedback();
+    const navigation = useAppNavigation();
+    const {currentWorkDay, otherWorkDays} = summary;
 
-  const switchAction = useDatabaseMutation(setCurrentWorkDay, {
-    onSuccess: (_result, {neighbourhood, activity}) => {
-      const name = joinDetails([neighbourhood, ACTIVITY_ABBREVIATIONS[activity]]);
-      showToast({kind: 'success', message: t('home.switched', {name})});
-    },
-  });
+    const switchAction = useDatabaseMutation(setCurrentWorkDay, {
+      onSuccess: (_result, {neighbourhood, activity}) => {
+        const name = joinDetails([neighbourhood, ACTIVITY_ABBREVIATIONS[activity]]);
+        showToast({kind: 'success', message: t('home.switched', {name})});
+      },
+    });
 
-  function openCurrentWorkDay(): void {
-    if (currentWorkDay) {
-      navigation.navigate('WorkDayDetail', {workDayId: currentWorkDay.id});
-    } else {
-      onStartWorkDay();
+    function openCurrentWorkDay(): void {
+      if (currentWorkDay) {
+        navigation.navigate('WorkDayDetail', {workDayId: currentWorkDay.id});
+      } else {
+        onOpenWorkDayForm();
+      }
     }
-  }
 
-  return (
-    <RowGroup>
-      <CurrentWorkDayRow today={today} summary={summary} onPress={openCurrentWorkDay} />
-      {otherWorkDays.map(workDay => (
-        <ListRow
-          key={workDay.id}
-          title={workDay.neighbourhood}
-          description={joinDetails([
-            ACTIVITY_ABBREVIATIONS[workDay.activity],
-            t('terms.visitCount', {count: workDay.visitCount}),
-          ])}
-          trailing={<TonePill tone="neutral" icon="swap-vertical" label={t('home.switch')} />}
-          onPress={() => switchAction.runAction(workDay)}
-        />
-      ))}
-    </RowGroup>
-  );
-});
+    return (
+      <RowGroup>
+        <CurrentWorkDayRow today={today} summary={summary} onPress={openCurrentWorkDay} />
+        {otherWorkDays.map(workDay => (
+          <ListRow
+            key={workDay.id}
+            title={workDay.neighbourhood}
+            description={joinDetails([
+              ACTIVITY_ABBREVIATIONS[workDay.activity],
+              t('terms.visitCount', {count: workDay.visitCount}),
+            ])}
+            trailing={<TonePill tone="neutral" icon="swap-vertical" label={t('home.switch')} />}
+            onPress={() => switchAction.runAction(workDay)}
+          />
+        ))}
+      </RowGroup>
+    );
+  },
+);

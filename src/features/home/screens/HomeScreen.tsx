@@ -43,7 +43,11 @@ export function HomeScreen(): ReactElement {
           {summary || error ? (
             <QueryContent query={summaryQuery}>
               {loadedSummary => (
-                <TodayCard today={today} summary={loadedSummary} onStartWorkDay={openWorkDayForm} />
+                <TodayCard
+                  today={today}
+                  summary={loadedSummary}
+                  onOpenWorkDayForm={openWorkDayForm}
+                />
               )}
             </QueryContent>
           ) : (

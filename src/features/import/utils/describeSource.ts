@@ -10,7 +10,7 @@ export function describeSource(source: ImportSource, t: TFunction, language: Lan
   const {kind, municipality, datedAt} = source;
   const dateText =
     datedAt !== null &&
-    t(kind === 'BACKUP' ? 'fileImport.file.exportedAt' : 'fileImport.file.changedAt', {
+    t(kind === 'BACKUP' ? 'common.dateAtTime' : 'fileImport.file.changedAt', {
       date: formatLocalizedDate(datedAt, 'dayMonthYear', language),
       time: toLocalTime(datedAt),
     });

@@ -66,22 +66,22 @@ export function OvitrapFilesButton(): ReactElement {
                 <ListRow
                   icon="list-outline"
                   tone="success"
-                  title={t('ovitraps.files.exportCsv')}
+                  title={t('fileExport.exportCsv')}
                   description={t('ovitraps.files.csvDescription')}
                   onPress={() => closeMenuAndRun(() => exportAction.runAction('csv'))}
                 />
                 <ListRow
                   icon="grid-outline"
                   tone="success"
-                  title={t('ovitraps.files.exportXlsx')}
+                  title={t('fileExport.exportXlsx')}
                   description={t('ovitraps.files.xlsxDescription')}
                   onPress={() => closeMenuAndRun(() => exportAction.runAction('xlsx'))}
                 />
                 <ListRow
                   icon="document-text-outline"
                   tone="warning"
-                  title={t('ovitraps.files.weeklySheet')}
-                  description={t('ovitraps.files.weeklySheetDescription')}
+                  title={t('ovitraps.files.weeklyBulletin')}
+                  description={t('ovitraps.files.weeklyBulletinDescription')}
                   onPress={() => setOpenMenu('WEEKS')}
                 />
               </>
@@ -91,7 +91,7 @@ export function OvitrapFilesButton(): ReactElement {
       )}
       {openMenu === 'WEEKS' && (
         <ChoiceBottomSheet
-          label={t('ovitraps.files.weeklySheet')}
+          label={t('ovitraps.files.weeklyBulletin')}
           options={weeksQuery.data ?? []}
           value={null}
           onChange={startDate => printAction.runAction(getEpidemiologicalWeek(startDate))}

@@ -29,12 +29,12 @@ export function formatReadingResult(t: TFunction, {eggCount, status}: ReadingRes
 }
 
 export function formatWeekName(t: TFunction, {weekNumber, year}: EpidemiologicalWeek): string {
-  return t('ovitraps.map.week', {weekNumber, year});
+  return t('terms.weekOfYear', {weekNumber, year});
 }
 
 export function formatWeekDetails(t: TFunction, week: ReadingWeek, language: Language): string {
   return joinDetails([
-    t('ovitraps.map.weekDates', {
+    t('common.dateRange', {
       startDate: formatLocalizedDate(week.startDate, 'dayMonth', language),
       endDate: formatLocalizedDate(week.endDate, 'dayMonth', language),
     }),

@@ -18,7 +18,7 @@ interface WorkDayHeaderCardProps {
 export function WorkDayHeaderCard({workDay}: WorkDayHeaderCardProps): ReactElement {
   const {t} = useTranslation();
   const {activity, cycle, cycleYear, agentName, municipality} = workDay;
-  const cycleText = t('terms.numberedCycle', {cycle: `${cycle}/${cycleYear}`});
+  const cycleText = t('terms.cycleOfYear', {cycle, cycleYear});
   const headerTexts = describeHeader(t, workDay).map(({label, value}) => `${label}: ${value}`);
   return (
     <SurfaceCard style={styles.card}>

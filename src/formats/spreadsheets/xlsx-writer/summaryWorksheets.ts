@@ -34,10 +34,7 @@ function listFilterLines(filter: VisitFilter, t: TFunction): SummaryLine[] {
     [t('dashboard.period.startDate'), startDate ?? noLimit, startDate ? 'date' : 'text'],
     [t('dashboard.period.endDate'), endDate ?? noLimit, endDate ? 'date' : 'text'],
     [t('terms.neighbourhood'), neighbourhood ?? t('dashboard.filters.all.neighbourhood')],
-    [
-      t('terms.cycle'),
-      cycle ? t('dashboard.cycleOfYear', cycle) : t('dashboard.filters.all.cycle'),
-    ],
+    [t('terms.cycle'), cycle ? t('terms.cycleOfYear', cycle) : t('dashboard.filters.all.cycle')],
     [
       t('terms.activity'),
       activity ? ACTIVITY_ABBREVIATIONS[activity] : t('dashboard.filters.all.activity'),

@@ -11,8 +11,6 @@ export const bulletins = {
     outdated: 'Outdated',
   },
   outdatedHint: 'This day changed after its PDF was generated. Generate it again and hand it in.',
-  dateRange: '{{startDate}} to {{endDate}}',
-  allAgents: 'All agents',
   outdatedFilter: 'Outdated · {{outdatedCount}}',
   weeklySummary: {
     title: 'Weekly summary',
@@ -23,7 +21,7 @@ export const bulletins = {
   empty: {
     title: 'No bulletins yet',
     message: 'Each work day becomes a bulletin, filled in and added up from your visits.',
-    action: 'Start a work day',
+    action: 'Open a work day',
   },
   upToDate: {
     title: 'All up to date',

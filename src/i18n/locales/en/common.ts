@@ -11,7 +11,6 @@ export const common = {
     delete: 'Delete',
     discard: 'Discard',
     dismiss: 'Dismiss message',
-    edit: 'Edit',
     increase: 'Increase {{label}}',
     next: 'Next',
     notNow: 'Not now',
@@ -22,6 +21,8 @@ export const common = {
   },
   loading: 'Loading',
   optionalLabel: '{{label}} (optional)',
+  dateRange: '{{startDate}} to {{endDate}}',
+  dateAtTime: '{{date}} at {{time}}',
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

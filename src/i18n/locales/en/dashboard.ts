@@ -2,9 +2,7 @@ import {terms} from './terms';
 
 export const dashboard = {
   title: 'Dashboard',
-  importFiles: 'Import files',
   showMore: 'Show more',
-  cycleOfYear: 'Cycle {{cycle}}/{{cycleYear}}',
   empty: {
     title: 'No visits yet',
     message: 'The indices appear once you log a visit or import your agents’ files.',
@@ -32,7 +30,7 @@ export const dashboard = {
       neighbourhood: 'All neighbourhoods',
       cycle: 'All cycles',
       activity: 'All activities',
-      agent: 'All agents',
+      agent: terms.allAgents,
     },
   },
   period: {
@@ -137,7 +135,6 @@ export const dashboard = {
     title: 'By epidemiological week',
     infestation: 'Infestation',
     visits: 'Visits',
-    week: 'Week {{weekNumber}} of {{year}}',
     provisionalNote: '* Provisional: some samples have no result.',
   },
   containerTypes: {

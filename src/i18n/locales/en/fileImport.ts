@@ -11,7 +11,7 @@ export const fileImport = {
   reading_one: 'Reading the file',
   reading_other: 'Reading {{count}} files',
   importing: 'Importing',
-  success: 'Import complete.',
+  success: 'Import complete',
   readErrorTitle: 'Could not read the files',
   importErrorTitle: 'Nothing was imported',
   nothingNew: 'Nothing new. All of this is already on this phone.',
@@ -28,7 +28,6 @@ export const fileImport = {
   },
   file: {
     titleWithAgent: '{{kindTitle}} from {{agentName}}',
-    exportedAt: '{{date}} at {{time}}',
     changedAt: 'changed on {{date}} at {{time}}',
     rejected: 'Cannot be imported',
     futureDate:
@@ -126,7 +125,7 @@ export const fileImport = {
     coordinates: 'Coordinates',
     municipality: 'Municipality',
     visitType: 'Visit type',
-    pendingStatus: 'Result',
+    pendingStatus: 'Pending status',
     inspectedDeposits: 'Deposits inspected',
     eliminatedDeposits: 'Deposits eliminated',
     tubes: 'Tubes',

@@ -12,7 +12,7 @@ export const home = {
     samples_other: 'Samples',
   },
   noVisits: 'No visits yet today.',
-  startWorkDay: 'Start your work day',
+  openWorkDay: 'Open your work day',
   anotherWorkDay: 'Other day',
   openAnotherWorkDay: 'Open another work day',
   switch: 'Switch',

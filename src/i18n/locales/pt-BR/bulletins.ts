@@ -13,8 +13,6 @@ export const bulletins: Translations['bulletins'] = {
     outdated: 'Desatualizado',
   },
   outdatedHint: 'Este dia mudou depois que o PDF foi gerado. Gere de novo e entregue.',
-  dateRange: '{{startDate}} a {{endDate}}',
-  allAgents: 'Todos os agentes',
   outdatedFilter: 'Desatualizados · {{outdatedCount}}',
   weeklySummary: {
     title: 'Resumo semanal',
@@ -25,7 +23,7 @@ export const bulletins: Translations['bulletins'] = {
   empty: {
     title: 'Nenhum boletim ainda',
     message: 'Cada dia de trabalho vira um boletim, já preenchido e somado com as suas visitas.',
-    action: 'Iniciar dia de trabalho',
+    action: 'Abrir um dia de trabalho',
   },
   upToDate: {
     title: 'Tudo em dia',

@@ -13,7 +13,6 @@ export const common: Translations['common'] = {
     delete: 'Excluir',
     discard: 'Descartar',
     dismiss: 'Dispensar aviso',
-    edit: 'Editar',
     increase: 'Aumentar {{label}}',
     next: 'Próximo',
     notNow: 'Agora não',
@@ -24,6 +23,8 @@ export const common: Translations['common'] = {
   },
   loading: 'Carregando',
   optionalLabel: '{{label}} (opcional)',
+  dateRange: '{{startDate}} a {{endDate}}',
+  dateAtTime: '{{date}} às {{time}}',
   discardChanges: {
     title: 'Descartar as alterações?',
     message: 'O que você preencheu aqui ainda não foi salvo.',

@@ -3,9 +3,7 @@ import {terms} from './terms';
 
 export const dashboard: Translations['dashboard'] = {
   title: 'Painel',
-  importFiles: 'Importar arquivos',
   showMore: 'Mostrar mais',
-  cycleOfYear: 'Ciclo {{cycle}}/{{cycleYear}}',
   empty: {
     title: 'Nenhuma visita ainda',
     message:
@@ -34,7 +32,7 @@ export const dashboard: Translations['dashboard'] = {
       neighbourhood: 'Todos os bairros',
       cycle: 'Todos os ciclos',
       activity: 'Todas as atividades',
-      agent: 'Todos os agentes',
+      agent: terms.allAgents,
     },
   },
   period: {
@@ -65,7 +63,7 @@ export const dashboard: Translations['dashboard'] = {
     surveyInspectedPropertyCount: 'Imóveis inspecionados em levantamentos',
     surveyPositivePropertyCount: 'Imóveis positivos em levantamentos',
     visitedPropertyCount: 'Imóveis visitados',
-    pendingPropertyCount: 'Imóveis não recuperados',
+    pendingPropertyCount: 'Imóveis sem recuperação',
     inspectedDepositCount: 'Depósitos inspecionados',
     eliminatedDepositCount: 'Depósitos eliminados',
     positiveDepositCount: 'Depósitos positivos',
@@ -139,7 +137,6 @@ export const dashboard: Translations['dashboard'] = {
     title: 'Por semana epidemiológica',
     infestation: 'Infestação',
     visits: 'Visitas',
-    week: 'Semana {{weekNumber}} de {{year}}',
     provisionalNote: '* Provisório: há amostras sem resultado.',
   },
   containerTypes: {

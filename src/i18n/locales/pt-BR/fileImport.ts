@@ -13,7 +13,7 @@ export const fileImport: Translations['fileImport'] = {
   reading_one: 'Lendo o arquivo',
   reading_other: 'Lendo {{count}} arquivos',
   importing: 'Importando',
-  success: 'Importação concluída.',
+  success: 'Importação concluída',
   readErrorTitle: 'Não foi possível ler os arquivos',
   importErrorTitle: 'Nada foi importado',
   nothingNew: 'Nada de novo. Tudo isso já está neste aparelho.',
@@ -33,7 +33,6 @@ export const fileImport: Translations['fileImport'] = {
   },
   file: {
     titleWithAgent: '{{kindTitle}} de {{agentName}}',
-    exportedAt: '{{date}} às {{time}}',
     changedAt: 'alterado em {{date}} às {{time}}',
     rejected: 'Não pode ser importado',
     futureDate:
@@ -131,7 +130,7 @@ export const fileImport: Translations['fileImport'] = {
     coordinates: 'Coordenadas',
     municipality: 'Município',
     visitType: 'Tipo de visita',
-    pendingStatus: 'Resultado',
+    pendingStatus: 'Pendência',
     inspectedDeposits: 'Depósitos inspecionados',
     eliminatedDeposits: 'Depósitos eliminados',
     tubes: 'Tubitos',

@@ -14,7 +14,7 @@ export const home: Translations['home'] = {
     samples_other: 'Amostras',
   },
   noVisits: 'Ainda não há visitas hoje.',
-  startWorkDay: 'Começar o dia de trabalho',
+  openWorkDay: 'Abrir seu dia de trabalho',
   anotherWorkDay: 'Outro dia',
   openAnotherWorkDay: 'Abrir outro dia de trabalho',
   switch: 'Retomar',

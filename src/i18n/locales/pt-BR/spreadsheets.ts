@@ -68,7 +68,7 @@ export const spreadsheets: Translations['spreadsheets'] = {
     unreadableWorkbook:
       'Este arquivo XLSX está danificado ou tem senha. Salve de novo, ou salve como "CSV UTF-8".',
     workbookTooLarge:
-      'Este XLSX tem células demais para abrir no celular. Salve a lista como "CSV UTF-8" e importe de novo.',
+      'Este XLSX tem células demais para abrir no aparelho. Salve a lista como "CSV UTF-8" e importe de novo.',
     visitWorkbook: 'Não dá para importar visitas de um XLSX. Peça ao agente o CSV ou o backup.',
     readingWorkbook:
       'Não dá para importar leituras de ovitrampas de um XLSX. Salve o arquivo como "CSV UTF-8" e importe de novo.',
@@ -99,7 +99,7 @@ export const spreadsheets: Translations['spreadsheets'] = {
     positivesAboveSamples: 'Há mais amostras positivas do que amostras coletadas.',
     editedSamples:
       'Não dá para alterar as amostras em um arquivo exportado. Desfaça a alteração e faça-a no Tubito.',
-    eggsWithoutPaddle: 'Ovitrampa perdida ou casa fechada não pode ter ovos.',
+    eggsWithoutPaddle: 'Ovitrampa desaparecida ou casa fechada não pode ter ovos.',
     extraCells:
       'Esta linha tem mais células do que colunas. Coloque entre aspas os valores que contêm o separador.',
     damagedMergeData:

@@ -44,7 +44,7 @@ export function WeeklyTrendCard({weeks, hasMixedActivities}: WeeklyTrendCardProp
       valueText: isProvisional ? `${valueText}*` : valueText,
       color: isIndexChart ? tones[getRiskTone(indicators.riskLevel)].solid : undefined,
       accessibilityLabel: joinDetails([
-        `${t('dashboard.trend.week', {weekNumber, year})}: ${valueText}`,
+        `${t('terms.weekOfYear', {weekNumber, year})}: ${valueText}`,
         isProvisional && t('dashboard.provisionalLabel'),
       ]),
     };

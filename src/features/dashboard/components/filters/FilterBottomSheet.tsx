@@ -61,7 +61,7 @@ export function FilterBottomSheet({
   }
 
   function formatCycle(cycle: Cycle): string {
-    return t('dashboard.cycleOfYear', cycle);
+    return t('terms.cycleOfYear', cycle);
   }
 
   switch (name) {
