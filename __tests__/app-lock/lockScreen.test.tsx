@@ -48,7 +48,7 @@ describe('the lock', () => {
     expect(screen.queryByRole('button', {name: 'New visit'})).toBeNull();
   });
 
-  it('opens with the right PIN', async () => {
+  it('opens with the correct PIN', async () => {
     await renderLockedApp();
 
     await enterPin(TEST_PIN);
@@ -82,7 +82,7 @@ describe('the lock', () => {
     expect(screen.getByText(/This phone is out of storage/)).toBeOnTheScreen();
   });
 
-  it('opens with the right PIN once the disk has free space again', async () => {
+  it('opens with the correct PIN once the disk has free space again', async () => {
     const {services} = await renderLockedApp();
     services.faults.add('FULL_DISK');
     await enterPin(TEST_PIN);
@@ -116,7 +116,7 @@ describe('a return from the background', () => {
     expect(screen.queryByText('Enter your PIN')).toBeNull();
   });
 
-  it('locks when the clock was set back to hide the absence', async () => {
+  it('locks when the clock was set back in the background', async () => {
     const {clock} = await openEditedForm();
     await setAppState('background');
     clock.elapseTime(10 * MINUTE_MS);
@@ -144,7 +144,7 @@ describe('a return from the background', () => {
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the back button from the covered form', async () => {
+  it('does not pass the back button to the covered form', async () => {
     await runInBackground(await openEditedForm(), 5 * MINUTE_MS);
 
     await pressAndroidBack();
@@ -204,7 +204,7 @@ describe('the attempt delay', () => {
     expect(screen.getByText('Try again in 1:00')).toBeOnTheScreen();
   });
 
-  it('is reset by the right PIN', async () => {
+  it('is reset by the correct PIN', async () => {
     const {database} = await renderLockedApp({settings: {failedPinAttemptCount: 4}});
 
     await enterPin(TEST_PIN);

@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {findSettings} from '../../src/database/repositories/settingsRepository';
 import {buildProperty, TEST_NOW} from '../../test/factories';
 import {openHomeLink, pressButton} from '../../test/interactions';
 import {renderApp} from '../../test/renderApp';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const REMINDER = /has no backup/;
 
 async function renderSettings() {
@@ -22,7 +22,7 @@ describe('the backup section', () => {
     expect(await screen.findByText('9 Mar 2027 at 09:42')).toBeOnTheScreen();
   });
 
-  it('hands a named JSON file to the save dialog', async () => {
+  it('passes a named JSON file to the save dialog', async () => {
     const {services} = await renderSettings();
 
     await pressButton(/^Save to device/);
@@ -72,13 +72,13 @@ describe('the backup section', () => {
 
 describe('the reminder on Home', () => {
   it('is absent for recent work', async () => {
-    await renderApp({properties: [buildProperty({updatedAt: TEST_NOW - DAY_MS})]});
+    await renderApp({properties: [buildProperty({updatedAt: TEST_NOW - millisecondsInDay})]});
 
     expect(screen.queryByText(REMINDER)).toBeNull();
   });
 
-  it('goes away after the backup that it offers', async () => {
-    await renderApp({properties: [buildProperty({updatedAt: TEST_NOW - 8 * DAY_MS})]});
+  it('is hidden after the backup that it offers', async () => {
+    await renderApp({properties: [buildProperty({updatedAt: TEST_NOW - 8 * millisecondsInDay})]});
     await pressButton(REMINDER);
 
     await pressButton(/^Share backup/);

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {editFirstVisit, renderBulletins} from '../../test/bulletinScreens';
 import {pressButton, setAppState} from '../../test/interactions';
 
 const GENERATE_FAD01 = 'Generate FAD-01 PDF';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 afterEach(() => jest.useRealTimers());
 
@@ -34,7 +34,7 @@ it('keeps a bulletin outdated after a failed render', async () => {
   expect(await screen.findByText('1 outdated')).toBeOnTheScreen();
 });
 
-it('reports a renderer that never answers, and frees the button', async () => {
+it('reports a render timeout and enables the button again', async () => {
   const {services} = await renderBulletins();
   jest.spyOn(services.pdfRenderer, 'renderHtml').mockReturnValueOnce(new Promise(() => {}));
   jest.useFakeTimers({doNotFake: ['queueMicrotask', 'setImmediate']});
@@ -56,7 +56,7 @@ it('counts a bulletin as generated when the share sheet is dismissed', async () 
   expect(await screen.findByText('Generated 9 Mar, 09:42')).toBeOnTheScreen();
 });
 
-it('says so when the share sheet does not open', async () => {
+it('reports that the share sheet did not open', async () => {
   const {services} = await renderBulletins();
   services.shareSheet.shareFiles.mockRejectedValueOnce(new Error('No activity found'));
 
@@ -66,8 +66,8 @@ it('says so when the share sheet does not open', async () => {
 });
 
 it.each([
-  ['back a day', -DAY_MS],
-  ['ahead a year', 365 * DAY_MS],
+  ['back a day', -millisecondsInDay],
+  ['ahead a year', 365 * millisecondsInDay],
 ])('flags an edit made after the clock moved %s', async (_description, offsetMs) => {
   const {services} = await renderBulletins();
   await pressButton(GENERATE_FAD01);

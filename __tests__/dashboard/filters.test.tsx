@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {renderDashboard, selectFilter} from '../../test/dashboardScreen';
 import {buildVisitRecords, type VisitDescription} from '../../test/indicatorRecords';
 import {openHomeLink, pickDateTime, pressButton, setAppState} from '../../test/interactions';
 import {renderApp} from '../../test/renderApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const VISITS: VisitDescription[] = [
   {},
@@ -128,7 +127,7 @@ describe('dashboard filters', () => {
       const {services} = await renderDashboard(VISITS);
       await selectFilter('Period', 'Today');
 
-      services.clock.shiftWallClock(dayCount * DAY_MS);
+      services.clock.shiftWallClock(dayCount * millisecondsInDay);
       await setAppState('active');
 
       expect(screen.getByRole('button', {name: 'Period: 09/03/2027'})).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {saveBulletin} from '../../src/database/repositories/bulletinRepository';
 import {findCurrentWorkDay} from '../../src/database/repositories/workDayRepository';
 import {
@@ -13,8 +14,6 @@ import {pressButton, setAppState} from '../../test/interactions';
 import {renderApp, restartApp} from '../../test/renderApp';
 import type {TestServices} from '../../test/testServices';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const workDay = buildWorkDay();
 const properties = ['10', '12', '14', '16'].map(number => buildProperty({number}));
 const visits = [
@@ -27,7 +26,7 @@ const visits = [
 const records = {properties, workDays: [workDay], visits, ovitraps: [buildOvitrap()]};
 
 async function shiftDate(services: TestServices, dayCount: number) {
-  services.clock.shiftWallClock(dayCount * DAY_MS);
+  services.clock.shiftWallClock(dayCount * millisecondsInDay);
   await setAppState('active');
 }
 
@@ -157,7 +156,7 @@ describe('Home when the date changes', () => {
   it('rolls over at midnight while it is open', async () => {
     const {services} = await renderApp(records);
 
-    services.clock.elapseTime(DAY_MS);
+    services.clock.elapseTime(millisecondsInDay);
 
     expect(await screen.findByText('No visits yet today.')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {buildProperty, TEST_NOW} from '../../test/factories';
 import {renderImportPreview} from '../../test/importSupport';
 import {enterText, flushUpdates, pressButton} from '../../test/interactions';
@@ -11,7 +12,6 @@ import {
 import {renderApp} from '../../test/renderApp';
 import {openTestDatabase} from '../../test/testDatabase';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const {visit, records} = buildVisitWithParents();
 
 async function createAgentBackup(recordSet, {now = TEST_NOW, ...settings} = {}) {
@@ -58,7 +58,7 @@ describe('the preview of a backup', () => {
   });
 
   it('warns of a file from a phone whose clock is a year ahead', async () => {
-    const text = await createAgentBackup(records, {now: TEST_NOW + 365 * DAY_MS});
+    const text = await createAgentBackup(records, {now: TEST_NOW + 365 * millisecondsInDay});
 
     await renderImportPreview({'a.json': text});
 

@@ -108,7 +108,7 @@ describe('NativeMapView', () => {
     ).toEqual([false, false]);
   });
 
-  it('does not take a ready map for loaded tiles', () => {
+  it('does not report loaded tiles on the mapReady event', () => {
     const {props} = renderMap();
 
     expect(props.onTilesLoaded).not.toHaveBeenCalled();
@@ -122,7 +122,7 @@ describe('NativeMapView', () => {
     expect(props.onTilesLoaded).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a marker press at the marker, and keeps it from the map', () => {
+  it('reports a marker press at the marker, and stops its propagation', () => {
     const {props} = renderMap();
     const stopPropagation = jest.fn();
 

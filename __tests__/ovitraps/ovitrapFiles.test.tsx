@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {waitForSharedFile} from '../../test/bulletinScreens';
 import {openHomeLink, pressButton, selectOption} from '../../test/interactions';
 import {buildCountedOvitraps, openOvitraps} from '../../test/ovitrapScenarios';
 import {renderApp} from '../../test/renderApp';
@@ -7,11 +8,6 @@ async function openFilesMenu(seedData = buildCountedOvitraps([142])) {
   const {services} = await openOvitraps(seedData);
   await pressButton('Import and export');
   return services;
-}
-
-async function waitForSharedFile({shareSheet}) {
-  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
-  return shareSheet.sharedFiles[0];
 }
 
 describe('the ovitrap files menu', () => {

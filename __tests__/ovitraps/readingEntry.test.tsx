@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {listReadingsWithOvitraps} from '../../src/database/repositories/ovitrapReadingRepository';
 import {buildOvitrap} from '../../test/factories';
 import {
@@ -10,8 +11,6 @@ import {
   setAppState,
 } from '../../test/interactions';
 import {buildCountedOvitraps, openOvitraps} from '../../test/ovitrapScenarios';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function startReadings() {
   const app = await openOvitraps({
@@ -49,7 +48,7 @@ describe('a new reading', () => {
     ).toBeOnTheScreen();
   });
 
-  it('does not take an empty count for zero', async () => {
+  it('rejects an empty count', async () => {
     await startReadings();
 
     await pressButton('Save');
@@ -73,7 +72,7 @@ describe('a new reading', () => {
 
   it('keeps the date on screen when midnight passes', async () => {
     const {database, services} = await startReadings();
-    services.clock.shiftWallClock(DAY_MS);
+    services.clock.shiftWallClock(millisecondsInDay);
     await setAppState('active');
 
     await submitCount('5');

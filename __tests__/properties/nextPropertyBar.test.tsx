@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {getWorkDay} from '../../src/database/repositories/workDayRepository';
 import {buildProperty, buildWorkDay} from '../../test/factories';
 import {
@@ -17,7 +18,6 @@ import {
 import {renderProperties} from '../../test/renderProperties';
 import {createTestServices} from '../../test/testServices';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NUMBER_LABEL = 'Number of the new property';
 
 const workDay = buildWorkDay();
@@ -282,7 +282,7 @@ describe('location', () => {
     ]);
   });
 
-  it('does not wait for a GPS that never answers', async () => {
+  it('saves without waiting for a GPS fix', async () => {
     const services = createTestServices();
     services.locationProvider.setScenario('timeout');
     const {database} = await renderProperties(unvisitedBlock, services);
@@ -308,9 +308,9 @@ describe('faults', () => {
   });
 
   it.each([
-    ['midnight passes', DAY_MS],
-    ['the clock moves back a day', -DAY_MS],
-    ['the clock moves ahead a year', 365 * DAY_MS],
+    ['midnight passes', millisecondsInDay],
+    ['the clock moves back a day', -millisecondsInDay],
+    ['the clock moves ahead a year', 365 * millisecondsInDay],
   ])('asks for a work day when %s', async (_title, durationMs) => {
     const {services} = await renderProperties(unvisitedBlock);
 

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {buildProperty, buildWorkDay, TEST_NOW} from '../../test/factories';
 import {enterText, openHomeLink, pressButton, triggerEvent} from '../../test/interactions';
 import {listStoredProperties, listVisitsWithHouseNumbers} from '../../test/propertyFixtures';
 import {restartApp} from '../../test/renderApp';
 import {renderProperties} from '../../test/renderProperties';
 import type {SeedData} from '../../test/testDatabase';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const property = buildProperty({
   latitude: -20,
@@ -204,7 +203,7 @@ describe('faults', () => {
     const {services} = await renderNewForm({workDays: [buildWorkDay()]});
     await enterText('Number', '150');
 
-    services.clock.shiftWallClock(DAY_MS);
+    services.clock.shiftWallClock(millisecondsInDay);
     await pressButton('Save and visit');
 
     expect(await screen.findByRole('button', {name: 'Open work day'})).toBeOnTheScreen();
@@ -214,7 +213,7 @@ describe('faults', () => {
     const {database, services} = await renderEditForm();
     await enterText('Number', '150');
 
-    services.clock.shiftWallClock(-DAY_MS);
+    services.clock.shiftWallClock(-millisecondsInDay);
     await pressButton('Save');
 
     expect(await listStoredProperties(database)).toMatchObject([{updatedAt: TEST_NOW + 1}]);

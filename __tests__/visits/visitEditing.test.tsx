@@ -35,7 +35,7 @@ describe('editing a visit', () => {
     expect(screen.getByText('Visit history')).toBeOnTheScreen();
   });
 
-  it('closes without a question when nothing changed', async () => {
+  it('closes without a confirmation when nothing changed', async () => {
     await renderPastVisit({visits});
 
     await pressButton('Back');

@@ -124,7 +124,7 @@ describe('switching a visit to pending', () => {
     await selectOption('Closed');
   }
 
-  it('keeps the counts when the question is cancelled', async () => {
+  it('keeps the counts when the confirmation is cancelled', async () => {
     await switchFilledVisitToClosed();
 
     await pressButton('Cancel');
@@ -142,7 +142,7 @@ describe('switching a visit to pending', () => {
     expect(screen.queryByLabelText('Initial tube')).toBeNull();
   });
 
-  it('clears a prefilled product without a question', async () => {
+  it('clears a prefilled product without a confirmation', async () => {
     await renderNewVisit({visits: [buildPastVisit({treatment: BTI_TREATMENT})]});
 
     await selectOption('Closed');
@@ -150,7 +150,7 @@ describe('switching a visit to pending', () => {
     expect(screen.getByLabelText('Larvicide')).toHaveDisplayValue('');
   });
 
-  it('prefills the product again on the way back to inspected', async () => {
+  it('prefills the product again when the visit is switched back to inspected', async () => {
     await renderNewVisit({visits: [buildPastVisit({treatment: BTI_TREATMENT})]});
     await selectOption('Closed');
 

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {createFakeLocationProvider} from '../../dev/fakes/fakeLocationProvider';
 import {TEST_NOW} from '../../test/factories';
 import {pressButton, setAppState, triggerEvent} from '../../test/interactions';
 import {createTestServices} from '../../test/testServices';
 import {buildNextHouseVisit, listStoredVisits} from '../../test/visitRecords';
 import {renderNewVisit, renderSeededProperties} from '../../test/visitScreens';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('saving a new visit', () => {
   it('takes three presses from the next-property bar for a house with one deposit', async () => {
@@ -85,9 +84,9 @@ describe('saving a new visit', () => {
   });
 
   it.each([
-    ['midnight passes', DAY_MS],
-    ['the clock moves back a day', -DAY_MS],
-    ['the clock moves ahead a year', 365 * DAY_MS],
+    ['midnight passes', millisecondsInDay],
+    ['the clock moves back a day', -millisecondsInDay],
+    ['the clock moves ahead a year', 365 * millisecondsInDay],
   ])(
     'keeps the work day, entry time and fix when %s with the form open',
     async (_event, durationMs) => {
@@ -106,7 +105,7 @@ describe('saving a new visit', () => {
   it('names the bulletin’s date once midnight has passed', async () => {
     const {services} = await renderNewVisit();
 
-    services.clock.shiftWallClock(DAY_MS);
+    services.clock.shiftWallClock(millisecondsInDay);
     await setAppState('active');
 
     expect(screen.getByText('This visit goes on the bulletin of 09/03/2027.')).toBeOnTheScreen();
@@ -124,7 +123,7 @@ describe('the location of a new visit', () => {
     ]);
   });
 
-  it('is empty when GPS never answers', async () => {
+  it('is empty when GPS times out', async () => {
     const services = createTestServices();
     services.locationProvider.setScenario('timeout');
     const {database} = await renderNewVisit({}, services);

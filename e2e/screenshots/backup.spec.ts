@@ -51,9 +51,9 @@ defineScreenshots('backup restore', async ({preview, t, captureState, captureAll
   await captureState('restore-success');
 
   await preview.page.goto(lostKeyUrl);
-  await preview.pressButton(t('backup.startAgain.action'));
+  await preview.pressButton(t('backup.reset.action'));
   await captureState('restore-start-again');
-  await preview.pressButton(t('backup.startAgain.confirm'));
+  await preview.pressButton(t('backup.reset.confirm'));
   await expect(preview.getButton(t('setup.start'))).toBeVisible();
   await preview.pressButton(t('setup.restore'));
   await preview.uploadFiles(t('fileImport.chooseFiles'), [backupFile]);

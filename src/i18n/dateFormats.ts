@@ -35,3 +35,9 @@ export function formatLocalizedDate(
   // Portuguese weekday names are lower case, and here they start a line.
   return style.endsWith('Weekday') ? text[0].toUpperCase() + text.slice(1) : text;
 }
+
+/** Returns `8 Mar`, or `8 Mar 2026` when `date` is not in the year of `today`. */
+export function formatCompactDate(date: LocalDate, today: LocalDate, language: Language): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatLocalizedDate(date, isCurrentYear ? 'dayMonth' : 'dayMonthYear', language);
+}

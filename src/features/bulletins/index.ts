@@ -3,4 +3,4 @@ import {BulletinsScreen} from './screens/BulletinsScreen';
 
 export const bulletinScreens: ScreenRegistry = {Bulletins: BulletinsScreen};
 export {WorkDayBulletins} from './components/WorkDayBulletins';
-export {useOvitrapSheet} from './hooks/useOvitrapSheet';
+export {useOvitrapBulletin} from './hooks/useOvitrapBulletin';

@@ -67,16 +67,16 @@ export function useDatabaseRestore(onReplaced: () => void): DatabaseRestore {
     const isConfirmed = await requestConfirmation({
       icon: 'warning-outline',
       tone: 'danger',
-      title: t('backup.startAgain.title'),
-      message: t('backup.startAgain.message'),
-      confirmLabel: t('backup.startAgain.confirm'),
+      title: t('backup.reset.title'),
+      message: t('backup.reset.message'),
+      confirmLabel: t('backup.reset.confirm'),
     });
     if (isConfirmed) {
       const database = await replaceUnreadableDatabase(services);
       await database.destroy();
       onReplaced();
     }
-  }, t('backup.startAgain.errorTitle'));
+  }, t('backup.reset.errorTitle'));
 
   return {restoreAction, resetAction};
 }

@@ -4,7 +4,7 @@ import {useSettings} from '../../../shared/hooks/useSettings';
 import {useToday} from '../../../shared/hooks/useToday';
 import {isBackupOverdue} from '../utils/isBackupOverdue';
 
-/** False while the answer is loading or cannot be read. */
+/** False while the query is loading or after it fails. */
 export function useIsBackupOverdue(): boolean {
   const {clock} = useServices();
   const {lastBackupAt} = useSettings();

@@ -21,7 +21,7 @@ export function DatabaseErrorScreen({error, onRetry}: DatabaseErrorScreenProps):
   const message = failure
     ? t(`backup.databaseError.causes.${failure}`)
     : translateMessage(t, getUserMessage(error));
-  // A newer database is intact, and so is one that a full disk kept from opening.
+  // The database is intact when `failure` is NEWER_VERSION or null, as after a full disk.
   const canReplace = failure !== null && failure !== 'NEWER_VERSION';
   const isReplacing = restoreAction.isRunning || resetAction.isRunning;
 
@@ -38,7 +38,7 @@ export function DatabaseErrorScreen({error, onRetry}: DatabaseErrorScreenProps):
             onPress={restoreAction.runAction}
           />
           <ActionButton
-            label={t('backup.startAgain.action')}
+            label={t('backup.reset.action')}
             variant="text"
             isBusy={resetAction.isRunning}
             isDisabled={restoreAction.isRunning}

@@ -28,12 +28,12 @@ interface WeeklySummaryRequest {
   agentName: string | null;
 }
 
-interface OvitrapSheetRequest {
+interface OvitrapBulletinRequest {
   kind: 'OVITRAPS';
   week: EpidemiologicalWeek;
 }
 
-export type PdfRequest = BulletinRequest | WeeklySummaryRequest | OvitrapSheetRequest;
+export type PdfRequest = BulletinRequest | WeeklySummaryRequest | OvitrapBulletinRequest;
 
 interface PreparedPdf {
   pdfDocument: PdfDocument;
@@ -66,9 +66,9 @@ async function prepareWeeklySummary(
   return {pdfDocument: buildFad07Document({week, agentName, summaries}, context)};
 }
 
-async function prepareOvitrapSheet(
+async function prepareOvitrapBulletin(
   database: Database,
-  {week}: OvitrapSheetRequest,
+  {week}: OvitrapBulletinRequest,
   context: PrintContext,
 ): Promise<PreparedPdf> {
   const readings = await listReadingsWithOvitraps(database, week);
@@ -92,7 +92,7 @@ export function preparePdf(
     case 'FAD07':
       return prepareWeeklySummary(database, request, context);
     case 'OVITRAPS':
-      return prepareOvitrapSheet(database, request, context);
+      return prepareOvitrapBulletin(database, request, context);
     default:
       return prepareBulletin(database, request, context);
   }

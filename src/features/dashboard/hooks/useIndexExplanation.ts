@@ -7,7 +7,7 @@ import {
 import {formatIndex, formatPercentIndex} from '../../../i18n/numberFormats';
 import {useLanguage} from '../../../shared/hooks/useLanguage';
 
-export interface IndexTerm {
+interface IndexTerm {
   label: string;
   value: number;
 }

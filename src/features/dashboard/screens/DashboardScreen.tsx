@@ -63,7 +63,7 @@ export function DashboardScreen({navigation}: RouteProps<'Dashboard'>): ReactEle
             indicators.visitCount === 0 ? (
               <NoVisitsMessage isFiltered={isFiltered} onClearFilter={clearFilter} />
             ) : (
-              // The lower cards set these two filters, so `key` resets the scroll offset.
+              // `key` resets the scroll offset when a row of BreakdownCards sets a filter.
               <ScrollContent key={`${filter.neighbourhood}/${filter.agentName}`}>
                 <InfestationCard indicators={indicators} />
                 <VisitCountsCard indicators={indicators} />

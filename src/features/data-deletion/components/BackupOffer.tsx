@@ -9,7 +9,7 @@ import {useSettings} from '../../../shared/hooks/useSettings';
 import {colors, spacing} from '../../../theme';
 import {useBackupExport} from '../../backup';
 
-/** For the dialog before a step that can lead to the deletion of all data. */
+/** A backup button and the last backup's date, for the data deletion and PIN setup dialogs. */
 export function BackupOffer(): ReactElement {
   const {t} = useTranslation();
   const {lastBackupAt} = useSettings();

@@ -5,7 +5,7 @@ import {DataDeletionForm} from './DataDeletionForm';
 
 interface DataDeletionDialogProps {
   message: string;
-  /** Shown above the confirmation field. The lock passes none, as a backup would bypass the PIN. */
+  /** Shown above the confirmation field. LockScreen omits it: a backup would bypass the PIN. */
   backupOffer?: ReactNode;
   onClose(): void;
 }

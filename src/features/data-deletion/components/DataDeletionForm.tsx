@@ -16,7 +16,7 @@ interface DataDeletionFormProps {
 export function DataDeletionForm({onCancel}: DataDeletionFormProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const deletionAction = useDataDeletion();
+  const deleteAction = useDataDeletion();
   const form = useSchemaForm(createDeletionSchema(language), {keyword: ''});
   return (
     <FormProvider {...form}>
@@ -29,7 +29,7 @@ export function DataDeletionForm({onCancel}: DataDeletionFormProps): ReactElemen
         <ActionButton label={t('common.actions.cancel')} variant="secondary" onPress={onCancel} />
         <ActionButton
           label={t('settings.deletion.confirm')}
-          onPress={form.handleSubmit(() => deletionAction.runAction())}
+          onPress={form.handleSubmit(() => deleteAction.runAction())}
         />
       </Columns>
     </FormProvider>

@@ -19,7 +19,7 @@ const BATCH_LIMIT_MESSAGE: Message = {
   values: {limitMb: MAX_TEXT_FILE_BYTES / BYTES_PER_MEGABYTE},
 };
 
-/** A picked file with its outcome. One that has neither `source` nor `rejection` needs a block. */
+/** With neither `source` nor `rejection`, the file is unread or needs `defaultBlock`. */
 export interface PreviewFile extends PickedFile {
   defaultBlock?: string;
   source?: ImportSource;
@@ -63,7 +63,7 @@ async function readPreviewFile(
   }
 }
 
-/** Reads each of `inputFiles` that has no outcome yet, and plans one merge of the readable ones. */
+/** Reads each of `inputFiles` that is still unread, and plans one merge of the readable ones. */
 export async function loadMergePreview(
   database: Database,
   fileSystem: FileSystem,

@@ -28,7 +28,7 @@ function assertFileSize(sizeBytes: number | null, limitBytes: number): void {
   }
 }
 
-/** Keeps a known cause, such as a full disk. A cloud file picked while offline has none. */
+/** Rethrows an `error` with a known cause, such as a full disk, and reports any other as unreadable. */
 function throwReadError(error: unknown): never {
   if (getUserMessage(error).key === 'common.errors.unexpected') {
     throw new UserFacingError(String(error), {key: 'fileImport.errors.unreadable'});
@@ -61,7 +61,7 @@ export function readPickedText(fileSystem: FileSystem, file: PickedFile): Promis
   return readCachedCopy(fileSystem, file, MAX_TEXT_FILE_BYTES, fileSystem.readText);
 }
 
-/** Reads a backup, a CSV or an XLSX file. A file that is refused gives a UserFacingError. */
+/** Reads a backup, a CSV or an XLSX file. Throws UserFacingError for a rejected file. */
 export async function readPickedFile(
   fileSystem: FileSystem,
   file: PickedFile,

@@ -9,7 +9,7 @@ import {IconButton} from '../../../shared/components/ui/IconButton';
 import {ListRow} from '../../../shared/components/ui/ListRow';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {colors, sizes, spacing} from '../../../theme';
-import {useOvitrapSheet} from '../../bulletins';
+import {useOvitrapBulletin} from '../../bulletins';
 import {useReadingExport} from '../../export';
 import {useWeekOptions} from '../hooks/useWeekOptions';
 
@@ -18,7 +18,7 @@ export function OvitrapFilesButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const exportAction = useReadingExport();
-  const printAction = useOvitrapSheet();
+  const generateAction = useOvitrapBulletin();
   const [openMenu, setOpenMenu] = useState<'FILES' | 'WEEKS' | null>(null);
   const weeksQuery = useWeekOptions(openMenu !== null);
 
@@ -31,7 +31,7 @@ export function OvitrapFilesButton(): ReactElement {
     action();
   }
 
-  if (printAction.isRunning) {
+  if (generateAction.isRunning) {
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}
@@ -94,7 +94,7 @@ export function OvitrapFilesButton(): ReactElement {
           label={t('ovitraps.files.weeklyBulletin')}
           options={weeksQuery.data ?? []}
           value={null}
-          onChange={startDate => printAction.runAction(getEpidemiologicalWeek(startDate))}
+          onChange={startDate => generateAction.runAction(getEpidemiologicalWeek(startDate))}
           onClose={closeMenu}
         />
       )}

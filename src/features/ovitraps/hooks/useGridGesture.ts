@@ -12,7 +12,7 @@ const MAX_TAP_DISTANCE = 10;
 
 interface GridGesture {
   gesture: ComposedGesture;
-  /** Follows the fingers on each frame, and equals `camera` between gestures. */
+  /** Changes on each frame of a gesture, and equals `camera` between gestures. */
   liveCamera: MapCamera;
 }
 

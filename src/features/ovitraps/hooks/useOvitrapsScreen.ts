@@ -1,6 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import type {OvitrapSummary} from '../../../domain/ovitraps/ovitrapSummary';
-import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 import {useHeatMap, type HeatMapState} from './useHeatMap';
 import {useOvitrapList, type OvitrapListState} from './useOvitrapList';
 
@@ -18,14 +17,10 @@ export interface OvitrapsScreenState {
 }
 
 export function useOvitrapsScreen(): OvitrapsScreenState {
-  const navigation = useAppNavigation();
   const [view, setView] = useState<OvitrapView>('LIST');
   const [ovitrapToRead, setOvitrapToRead] = useState<OvitrapSummary | null>(null);
   const list = useOvitrapList(view === 'LIST');
   const heatMap = useHeatMap();
-
-  // From iOS 26, a drag to the right anywhere on the screen, the map included, goes back by default.
-  useEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
 
   function selectView(selectedView: OvitrapView): void {
     // The header's indices follow the map's week, and the list always shows the latest counts.

@@ -16,7 +16,7 @@ export function OvitrapsScreen(): ReactElement {
   const state = useOvitrapsScreen();
   const {view, list, heatMap, ovitrapToRead, setOvitrapToRead} = state;
 
-  /** The header's indices come from the map's query, which a read error fails too. */
+  /** Also retries `heatMap.query`, which supplies the indices in the header. */
   function refetchQueries(): void {
     list.query.refetch();
     heatMap.query.refetch();

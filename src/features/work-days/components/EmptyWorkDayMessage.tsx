@@ -10,7 +10,7 @@ interface EmptyWorkDayMessageProps {
 
 export function EmptyWorkDayMessage({workDayId}: EmptyWorkDayMessageProps): ReactElement {
   const {t} = useTranslation();
-  const {requestDeletion, isDeleting} = useWorkDayDeletion(workDayId);
+  const {confirmDeletion, isDeleting} = useWorkDayDeletion(workDayId);
   return (
     <CenteredMessage
       icon="walk-outline"
@@ -22,7 +22,7 @@ export function EmptyWorkDayMessage({workDayId}: EmptyWorkDayMessageProps): Reac
         icon="trash-outline"
         variant="destructive"
         isBusy={isDeleting}
-        onPress={requestDeletion}
+        onPress={confirmDeletion}
       />
     </CenteredMessage>
   );

@@ -5,7 +5,7 @@ import {useFeedback} from '../../../shared/hooks/useFeedback';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
 
 interface WorkDayDeletion {
-  requestDeletion(): Promise<void>;
+  confirmDeletion(): Promise<void>;
   isDeleting: boolean;
 }
 
@@ -20,7 +20,7 @@ export function useWorkDayDeletion(workDayId: string): WorkDayDeletion {
     },
   });
 
-  async function requestDeletion(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-outline',
       tone: 'danger',
@@ -33,5 +33,5 @@ export function useWorkDayDeletion(workDayId: string): WorkDayDeletion {
     }
   }
 
-  return {requestDeletion, isDeleting: deleteAction.isRunning};
+  return {confirmDeletion, isDeleting: deleteAction.isRunning};
 }

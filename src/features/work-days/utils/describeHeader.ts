@@ -6,7 +6,7 @@ type OptionalHeader = Partial<
   Pick<WorkDay, (typeof LOCALITY_FIELD_NAMES)[number] | 'isLocalityCompleted'>
 >;
 
-export interface HeaderEntry {
+interface HeaderEntry {
   label: string;
   value: string;
 }

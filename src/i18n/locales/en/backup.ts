@@ -48,7 +48,7 @@ export const backup = {
     errorTitle: 'Backup not restored',
     chooseOne: 'Choose one backup. You can import other files after it is restored.',
   },
-  startAgain: {
+  reset: {
     action: 'I have no backup',
     title: 'Start again with no data?',
     message:

@@ -50,7 +50,7 @@ export const backup: Translations['backup'] = {
     errorTitle: 'O backup não foi restaurado',
     chooseOne: 'Escolha só um backup. Depois de restaurar, você pode importar outros arquivos.',
   },
-  startAgain: {
+  reset: {
     action: 'Não tenho backup',
     title: 'Recomeçar sem os dados?',
     message:

@@ -11,7 +11,7 @@ import {sumBy} from '../../../../shared/utils/collections';
 import {BarFigure} from '../BarFigure';
 import {Footnote} from '../Footnote';
 
-/** Seven longer figures do not fit side by side, so larger counts are drawn as rows. */
+/** Seven columns with 5-digit values exceed the card's width, so larger counts render as rows. */
 const MAX_COLUMN_VALUE = 9_999;
 
 const MEASURES = ['inspectedCount', 'eliminatedCount'] as const;

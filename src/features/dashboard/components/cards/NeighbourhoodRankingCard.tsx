@@ -25,26 +25,28 @@ export function NeighbourhoodRankingCard({
 }: NeighbourhoodRankingCardProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const maxIndex = Math.max(...neighbourhoods.map(area => getRatedIndex(area).value ?? 0));
+  const maxIndex = Math.max(
+    ...neighbourhoods.map(neighbourhood => getRatedIndex(neighbourhood).value ?? 0),
+  );
 
-  function renderRow(area: NamedIndicators): ReactElement {
-    const {value, positiveCount, inspectedCount} = getRatedIndex(area);
+  function renderRow(neighbourhood: NamedIndicators): ReactElement {
+    const {value, positiveCount, inspectedCount} = getRatedIndex(neighbourhood);
     return (
       <Touchable
-        key={area.name}
+        key={neighbourhood.name}
         accessibilityHint={t('dashboard.filters.hint')}
-        onPress={() => onSelect(area.name)}
+        onPress={() => onSelect(neighbourhood.name)}
       >
         <BarFigure
-          title={area.name}
+          title={neighbourhood.name}
           valueText={formatPercentIndex(value, language)}
-          segments={[{value: value ?? 0, tone: getRiskTone(area.riskLevel)}]}
+          segments={[{value: value ?? 0, tone: getRiskTone(neighbourhood.riskLevel)}]}
           total={maxIndex}
           detail={joinDetails([
             t('dashboard.ranking.detail', {positiveCount, count: inspectedCount}),
-            area.isProvisional && t('dashboard.provisionalLabel'),
+            neighbourhood.isProvisional && t('dashboard.provisionalLabel'),
           ])}
-          pill={value !== null && <RiskPill riskLevel={area.riskLevel} />}
+          pill={value !== null && <RiskPill riskLevel={neighbourhood.riskLevel} />}
         />
       </Touchable>
     );

@@ -19,55 +19,54 @@ interface OvitrapListRowProps {
   onRecordReading(ovitrap: OvitrapSummary): void;
 }
 
-export const OvitrapListRow = memo(function OvitrapListRowContent({
-  ovitrap,
-  onRecordReading,
-}: OvitrapListRowProps): ReactElement {
-  const {t} = useTranslation();
-  const language = useLanguage();
-  const navigation = useAppNavigation();
-  const formatCollectionDate = useCollectionDateFormat();
-  const {id, code, latestReading, isUnread} = ovitrap;
-  const locationText = formatOvitrapLocation(ovitrap, language);
-  const readingText = latestReading
-    ? joinDetails([
-        formatReadingResult(t, latestReading),
-        formatCollectionDate(latestReading.collectedOn),
-      ])
-    : t('ovitraps.noReading');
-  return (
-    <View style={styles.row}>
-      <Touchable
-        aria-label={`${code}, ${locationText}, ${readingText}`}
-        onPress={() => navigation.navigate('OvitrapDetail', {ovitrapId: id})}
-        style={styles.summary}
-      >
-        <CountMarker eggCount={latestReading?.eggCount ?? null} />
-        <View style={styles.texts}>
-          <AppText variant="bodyMedium" numberOfLines={2}>
-            {code}
-          </AppText>
-          <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
-            {locationText}
-          </AppText>
-          <AppText variant="caption" color={colors.secondaryText}>
-            {readingText}
-          </AppText>
-        </View>
-        {!isUnread && <Icon name="chevron-forward" color={colors.secondaryText} />}
-      </Touchable>
-      {isUnread && (
+export const OvitrapListRow = memo(
+  ({ovitrap, onRecordReading}: OvitrapListRowProps): ReactElement => {
+    const {t} = useTranslation();
+    const language = useLanguage();
+    const navigation = useAppNavigation();
+    const formatCollectionDate = useCollectionDateFormat();
+    const {id, code, latestReading, isUnread} = ovitrap;
+    const locationText = formatOvitrapLocation(ovitrap, language);
+    const readingText = latestReading
+      ? joinDetails([
+          formatReadingResult(t, latestReading),
+          formatCollectionDate(latestReading.collectedOn),
+        ])
+      : t('ovitraps.noReading');
+    return (
+      <View style={styles.row}>
         <Touchable
-          aria-label={t('ovitraps.list.recordReadingOf', {code})}
-          onPress={() => onRecordReading(ovitrap)}
-          style={styles.recordButton}
+          aria-label={`${code}, ${locationText}, ${readingText}`}
+          onPress={() => navigation.navigate('OvitrapDetail', {ovitrapId: id})}
+          style={styles.summary}
         >
-          <IconTile icon="create-outline" tone="warning" />
+          <CountMarker eggCount={latestReading?.eggCount ?? null} />
+          <View style={styles.texts}>
+            <AppText variant="bodyMedium" numberOfLines={2}>
+              {code}
+            </AppText>
+            <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
+              {locationText}
+            </AppText>
+            <AppText variant="caption" color={colors.secondaryText}>
+              {readingText}
+            </AppText>
+          </View>
+          {!isUnread && <Icon name="chevron-forward" color={colors.secondaryText} />}
         </Touchable>
-      )}
-    </View>
-  );
-});
+        {isUnread && (
+          <Touchable
+            aria-label={t('ovitraps.list.recordReadingOf', {code})}
+            onPress={() => onRecordReading(ovitrap)}
+            style={styles.recordButton}
+          >
+            <IconTile icon="create-outline" tone="warning" />
+          </Touchable>
+        )}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {

@@ -5,7 +5,7 @@ import {useServices} from '../../../../shared/hooks/useServices';
 const TILE_TIMEOUT_MS = 10_000;
 
 interface StreetMapProps extends MapCanvasProps {
-  /** Must be memoised. A refused key raises no event, so it also ends in this timeout. */
+  /** Must be memoised. Also called for a rejected API key, for which the SDK emits no event. */
   onTileTimeout(): void;
 }
 

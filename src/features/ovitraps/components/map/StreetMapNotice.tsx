@@ -13,7 +13,7 @@ interface StreetMapNoticeProps {
   streetMap: StreetMapState;
 }
 
-/** Says why the grid shows in place of the street map, unless the user chose the grid. */
+/** Explains why the grid replaces the street map, unless the user chose the grid. */
 export function StreetMapNotice({streetMap}: StreetMapNoticeProps): ReactElement | null {
   const {t} = useTranslation();
   switch (streetMap.status) {

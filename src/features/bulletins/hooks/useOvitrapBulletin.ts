@@ -2,8 +2,8 @@ import type {EpidemiologicalWeek} from '../../../domain/dates';
 import type {AsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {usePdfGeneration} from './usePdfGeneration';
 
-/** Prints and shares the ovitrap sheet of a week, and shows its own errors. */
-export function useOvitrapSheet(): AsyncAction<EpidemiologicalWeek> {
+/** Generates and shares the ovitrap bulletin of a week, and shows its own errors. */
+export function useOvitrapBulletin(): AsyncAction<EpidemiologicalWeek> {
   const {generatePdf, activeRequest} = usePdfGeneration();
   return {
     runAction: week => generatePdf({kind: 'OVITRAPS', week}),
