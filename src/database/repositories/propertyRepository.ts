@@ -99,6 +99,11 @@ function updateProperty(
 ): Promise<Property> {
   return runInTransaction(database, async transaction => {
     const storedProperty = await getProperty(transaction, propertyId);
+    if (storedProperty.deletedAt !== null) {
+      throw new UserFacingError(`Property "${propertyId}" is deleted`, {
+        key: 'properties.removal.notFound',
+      });
+    }
     const updatedAt = getNextUpdatedAt(now, storedProperty.updatedAt);
     const property = {...storedProperty, ...changes, updatedAt};
     await upsertProperties(transaction, [property]);

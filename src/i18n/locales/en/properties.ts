@@ -128,6 +128,7 @@ export const properties = {
     deleteTitle: 'Delete this property?',
     deleteMessage: '{{address}} will be removed from this phone.',
     deleted: 'Property deleted',
+    notFound: 'This property was deleted. Register it again.',
     blockedTitle: 'Deactivate this property?',
     blockedMessage:
       'A property with visits or an ovitrap cannot be deleted. Deactivating hides it from the lists and keeps its history.',

@@ -126,6 +126,7 @@ export const properties: Translations['properties'] = {
     deleteTitle: 'Excluir este imóvel?',
     deleteMessage: 'O imóvel {{address}} será removido deste aparelho.',
     deleted: 'Imóvel excluído',
+    notFound: 'Este imóvel foi excluído. Cadastre-o de novo.',
     blockedTitle: 'Desativar este imóvel?',
     blockedMessage:
       'Imóvel com visitas ou ovitrampa não pode ser excluído. Desativado, ele sai das listas e mantém o histórico.',
