@@ -50,6 +50,7 @@ export function PropertyList({
   const topIndex = Math.max(0, targetIndex - ENTRY_COUNT_ABOVE_TARGET);
   const [initialTopIndex] = useState(topIndex);
   const scrollKey = `${filter}:${topIndex}:${searchText}`;
+  // `initialScrollIndex` applies the first key, because `scrollToIndex` renders the rows on its way.
   const scrollKeyRef = useRef(scrollKey);
   const isCurrentBlockPartial =
     currentBlock !== null &&
@@ -74,8 +75,8 @@ export function PropertyList({
   }, [scrollKey, topIndex]);
 
   const renderEntry = useCallback(
-    ({item: entry, target}: ListRenderItemInfo<ListEntry>) => {
-      return entry.kind === 'HEADER' ? (
+    ({item: entry, target}: ListRenderItemInfo<ListEntry>) =>
+      entry.kind === 'HEADER' ? (
         // The sticky copy would make a screen reader announce the header twice.
         <View aria-hidden={target === 'StickyHeader'}>
           <BlockHeader
@@ -91,8 +92,7 @@ export function PropertyList({
           cycleActivity={latestWorkDay}
           isSuggested={entry.key === suggestedPropertyId}
         />
-      );
-    },
+      ),
     [latestWorkDay, suggestedPropertyId, today],
   );
 
