@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {buildFile, downloadBackup} from '../support/backupFiles';
+import {failStalledWrite} from '../support/commonSteps';
 import {defineScreenshots} from '../support/screenshots';
 
 defineScreenshots('backup reminder and export', async ({preview, t, captureState}) => {
@@ -15,9 +16,7 @@ defineScreenshots('backup reminder and export', async ({preview, t, captureState
   await preview.enableFault('WRITE_STALL');
   await preview.pressButton(shareButtonName);
   await captureState('backup-busy');
-  await preview.enableFault('FULL_DISK');
-  await preview.disableFault('WRITE_STALL');
-  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await failStalledWrite(preview, t);
   await captureState('backup-error');
   await preview.disableFault('FULL_DISK');
   await preview.pressButton(t('common.actions.ok'));

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {completeSetup, failStalledRead} from '../support/commonSteps';
 import {defineScreenshots} from '../support/screenshots';
 
 defineScreenshots('bulletins', async ({preview, t, captureState, captureAllWidths}) => {
@@ -66,9 +67,7 @@ defineScreenshots('bulletins loading and long names', async ({preview, t, captur
   await preview.openHomeLink(t('home.links.Bulletins'));
   await captureState('bulletins-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('bulletins-error');
 
   await preview.disableFault('READ_FAILURE');
@@ -79,9 +78,7 @@ defineScreenshots('bulletins loading and long names', async ({preview, t, captur
 
 defineScreenshots('bulletins empty', async ({preview, t, captureState}) => {
   await preview.openApp({dataset: 'empty'});
-  await preview.enterText(t('terms.municipality'), 'Vila Serena');
-  await preview.enterText(t('terms.agentName'), 'Ana Souza');
-  await preview.pressButton(t('setup.start'));
+  await completeSetup(preview, t);
   await preview.openHomeLink(t('home.links.Bulletins'));
   await expect(preview.getText(t('bulletins.empty.title'))).toBeVisible();
   await captureState('bulletins-empty');

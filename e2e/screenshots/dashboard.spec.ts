@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {completeSetup, failStalledRead, failStalledWrite} from '../support/commonSteps';
 import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
 
 const CARD_TITLES = {
@@ -19,12 +20,8 @@ const MIXED_ACTIVITY_CSV = [
   'Bela Vista;08/03/2027;2;T;Ana Souza;2;Rua B;1;R;08:00;2;1;;;;',
 ].join('\n');
 
-function getHeading({preview}: ScreenshotContext, name: string) {
-  return preview.page.getByRole('heading', {name, exact: true});
-}
-
 async function waitForCards(context: ScreenshotContext) {
-  await expect(getHeading(context, context.t('dashboard.deposits.title'))).toBeVisible();
+  await expect(context.preview.getHeading(context.t('dashboard.deposits.title'))).toBeVisible();
 }
 
 async function openDashboard(context: ScreenshotContext, dataset: 'demo' | 'long-names' = 'demo') {
@@ -35,9 +32,9 @@ async function openDashboard(context: ScreenshotContext, dataset: 'demo' | 'long
 
 async function captureCards(context: ScreenshotContext, prefix: string) {
   for (const [name, titleKey] of Object.entries(CARD_TITLES)) {
-    await getHeading(context, context.t(titleKey)).evaluate(heading =>
-      heading.parentElement?.scrollIntoView(),
-    );
+    await context.preview
+      .getHeading(context.t(titleKey))
+      .evaluate(heading => heading.parentElement?.scrollIntoView());
     await context.captureState(`${prefix}-${name}`);
   }
 }
@@ -92,9 +89,7 @@ defineScreenshots('dashboard loading and export', async context => {
   await preview.openHomeLink(t('home.links.Dashboard'));
   await captureState('dashboard-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('dashboard-error');
   await preview.pressButton(t('dashboard.filters.names.neighbourhood'));
   await captureState('dashboard-filter-error');
@@ -106,9 +101,7 @@ defineScreenshots('dashboard loading and export', async context => {
   await preview.enableFault('WRITE_STALL');
   await preview.pressButton(t('fileExport.exportXlsx'));
   await captureState('export-progress');
-  await preview.enableFault('FULL_DISK');
-  await preview.disableFault('WRITE_STALL');
-  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await failStalledWrite(preview, t);
   await captureState('export-error');
 
   await preview.disableFault('FULL_DISK');
@@ -120,9 +113,7 @@ defineScreenshots('dashboard loading and export', async context => {
 defineScreenshots('dashboard before and after an import', async context => {
   const {preview, t, captureState} = context;
   await preview.openApp({dataset: 'empty'});
-  await preview.enterText(t('terms.municipality'), 'Vila Serena');
-  await preview.enterText(t('terms.agentName'), 'Ana Souza');
-  await preview.pressButton(t('setup.start'));
+  await completeSetup(preview, t);
   await preview.openHomeLink(t('home.links.Dashboard'));
   await expect(preview.getText(t('dashboard.empty.message'))).toBeVisible();
   await captureState('dashboard-empty');

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {buildAgentBackup, buildFile, downloadBackup} from '../support/backupFiles';
+import {failStalledWrite} from '../support/commonSteps';
 import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
 
 const PROPERTY_LIST = [
@@ -43,9 +44,7 @@ defineScreenshots('import of backups', async context => {
   await preview.enableFault('WRITE_STALL');
   await preview.pressButton(t('fileImport.import'));
   await captureState('import-busy');
-  await preview.enableFault('FULL_DISK');
-  await preview.disableFault('WRITE_STALL');
-  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await failStalledWrite(preview, t);
   await captureState('import-error');
   await preview.disableFault('FULL_DISK');
   await preview.pressButton(t('common.actions.ok'));

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {completeSetup, failStalledRead} from '../support/commonSteps';
 import {defineScreenshots} from '../support/screenshots';
 
 defineScreenshots('lab results', async ({preview, t, captureState, captureAllWidths}) => {
@@ -8,9 +9,7 @@ defineScreenshots('lab results', async ({preview, t, captureState, captureAllWid
   await preview.openHomeLink(t('home.links.LabResults'));
   await captureState('lab-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('lab-error');
 
   await preview.disableFault('READ_FAILURE');
@@ -43,9 +42,7 @@ defineScreenshots('lab results with long names', async ({preview, t, captureStat
 
 defineScreenshots('lab results with no samples', async ({preview, t, captureState}) => {
   await preview.openApp({dataset: 'empty'});
-  await preview.enterText(t('terms.municipality'), 'Vila Serena');
-  await preview.enterText(t('terms.agentName'), 'Ana Souza');
-  await preview.pressButton(t('setup.start'));
+  await completeSetup(preview, t);
   await preview.openHomeLink(t('home.links.LabResults'));
   await expect(preview.getText(t('labResults.empty.AWAITING.title'))).toBeVisible();
   await captureState('lab-empty');

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {completeSetup, failStalledRead} from '../support/commonSteps';
 import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
 
 const FIRST_ROW = /^OV-001.*, /;
@@ -17,9 +18,7 @@ defineScreenshots('ovitrap list', async context => {
   await preview.openHomeLink(t('home.links.Ovitraps'));
   await captureState('ovitraps-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('ovitraps-error');
 
   await preview.disableFault('READ_FAILURE');
@@ -90,9 +89,7 @@ defineScreenshots('ovitrap detail', async context => {
 
 defineScreenshots('ovitrap form', async ({preview, t, captureState, captureAllWidths}) => {
   await preview.openApp({dataset: 'empty', location: 'timeout'});
-  await preview.enterText(t('terms.municipality'), 'Vila Serena');
-  await preview.enterText(t('terms.agentName'), 'Ana Souza');
-  await preview.pressButton(t('setup.start'));
+  await completeSetup(preview, t);
   await preview.openHomeLink(t('home.links.Ovitraps'));
   await expect(preview.getText(t('ovitraps.list.emptyTitle'))).toBeVisible();
   await captureState('ovitraps-empty');

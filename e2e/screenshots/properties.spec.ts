@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {completeSetup} from '../support/commonSteps';
 import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
 
 async function openProperties({preview, t}: ScreenshotContext) {
@@ -58,9 +59,7 @@ defineScreenshots('properties list', async context => {
 defineScreenshots('properties first block', async context => {
   const {preview, t, captureState, captureAllWidths} = context;
   await preview.openApp({dataset: 'empty'});
-  await preview.enterText(t('terms.municipality'), 'Vila Serena');
-  await preview.enterText(t('terms.agentName'), 'Ana Souza');
-  await preview.pressButton(t('setup.start'));
+  await completeSetup(preview, t);
   await openProperties(context);
   await expect(preview.getText(t('properties.empty.NO_PROPERTIES.title'))).toBeVisible();
   await captureState('properties-empty');

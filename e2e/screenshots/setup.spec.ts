@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {failStalledWrite} from '../support/commonSteps';
 import {defineScreenshots} from '../support/screenshots';
 
 defineScreenshots('setup', async ({preview, t, captureState, captureAllWidths}) => {
@@ -19,8 +20,6 @@ defineScreenshots('setup', async ({preview, t, captureState, captureAllWidths}) 
   await preview.pressButton(t('setup.start'));
   await captureState('setup-busy');
 
-  await preview.enableFault('FULL_DISK');
-  await preview.disableFault('WRITE_STALL');
-  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await failStalledWrite(preview, t);
   await captureState('setup-save-error');
 });

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {failStalledRead, failStalledWrite} from '../support/commonSteps';
 import {defineScreenshots, type ScreenshotContext} from '../support/screenshots';
 
 async function openNextVisit({preview, t}: ScreenshotContext) {
@@ -8,7 +9,7 @@ async function openNextVisit({preview, t}: ScreenshotContext) {
 }
 
 async function scrollToSection({preview}: ScreenshotContext, title: string) {
-  const heading = preview.page.getByRole('heading', {name: title, exact: true});
+  const heading = preview.getHeading(title);
   await heading.evaluate(element => element.parentElement?.parentElement?.scrollIntoView());
 }
 
@@ -69,9 +70,7 @@ defineScreenshots('visit form', async context => {
   await preview.pressButton(t('visits.save'));
   await captureState('visit-busy');
 
-  await preview.enableFault('FULL_DISK');
-  await preview.disableFault('WRITE_STALL');
-  await expect(preview.getText(t('common.errors.diskFull'))).toBeVisible();
+  await failStalledWrite(preview, t);
   await captureState('visit-save-error');
 
   await preview.disableFault('FULL_DISK');
@@ -100,9 +99,7 @@ defineScreenshots('visit draft', async context => {
   await preview.pressButton(t('visits.drafts.resume'));
   await captureState('visit-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('visit-load-error');
 
   await preview.disableFault('READ_FAILURE');

@@ -1,6 +1,13 @@
 import {expect} from '@playwright/test';
-import {pressTodayCard} from '../support/homeActions';
+import {formatLocalizedDate} from '../../src/i18n/dateFormats';
+import {failStalledRead} from '../support/commonSteps';
+import type {Preview} from '../support/Preview';
 import {defineScreenshots} from '../support/screenshots';
+
+/** Presses Home's card, whose accessible name starts with the preview's date. */
+async function pressTodayCard(preview: Preview) {
+  await preview.openHomeLink(formatLocalizedDate('2027-03-09', 'longWeekday', preview.language));
+}
 
 defineScreenshots('work day form', async ({preview, t, captureState, captureAllWidths}) => {
   await preview.openApp();
@@ -59,9 +66,7 @@ defineScreenshots('work day detail', async ({preview, t, captureState, captureAl
   await pressTodayCard(preview);
   await captureState('work-day-loading');
 
-  await preview.enableFault('READ_FAILURE');
-  await preview.disableFault('READ_STALL');
-  await expect(preview.getText(t('common.errors.loadTitle'))).toBeVisible();
+  await failStalledRead(preview, t);
   await captureState('work-day-error');
 
   await preview.disableFault('READ_FAILURE');

@@ -30,6 +30,10 @@ export class Preview {
     return this.page.getByRole('button', {name, exact: true});
   }
 
+  getHeading(name: Name) {
+    return this.page.getByRole('heading', {name, exact: true});
+  }
+
   /** Ignores the screens that are lower in the stack. */
   getText(text: Name) {
     return this.page.getByText(text).filter({visible: true});
