@@ -2,7 +2,7 @@ import {listReadingsWithOvitraps} from '../../../database/repositories/ovitrapRe
 import type {ReadingWithOvitrap} from '../../../domain/ovitraps/ReadingWithOvitrap';
 import {
   READING_COLUMNS,
-  type ReadingRow,
+  type SpreadsheetReadingRow,
 } from '../../../formats/spreadsheets/columns/readingColumns';
 import {createTranslator} from '../../../i18n/translation';
 import type {ExportContext, SpreadsheetFormat} from './ExportContext';
@@ -15,7 +15,7 @@ export async function exportReadings(
 ): Promise<string[]> {
   const {database, settings, today} = context;
   const t = createTranslator(settings.language);
-  const table: ExportTable<ReadingWithOvitrap, ReadingRow> = {
+  const table: ExportTable<ReadingWithOvitrap, SpreadsheetReadingRow> = {
     title: t('fileExport.worksheets.readings'),
     fileNameParts: [today, settings.agentName],
     columns: READING_COLUMNS,

@@ -8,11 +8,11 @@ import {OPTIONAL_TEXT, REQUIRED_TEXT} from '../cells/textCells';
 import {defineColumn, type Column} from './Column';
 import {defineCoordinateColumns} from './coordinateColumns';
 
-export interface PropertyRow {
+export interface SpreadsheetPropertyRow {
   property: Property;
 }
 
-type PropertyColumns = Record<string, Column<PropertyRow>>;
+type PropertyColumns = Record<string, Column<SpreadsheetPropertyRow>>;
 
 /** Returns `12/1` for 12 and sequence 1. Sequences start at 1, so other systems write 0 for none. */
 export function joinSequence(base: string, sequence: string | null): string {
@@ -81,5 +81,5 @@ export const PROPERTY_COLUMNS = {
     row => row.property.residentCount,
     {synonyms: ['Nº de moradores', 'Habitantes', 'Nº de habitantes']},
   ),
-  ...defineCoordinateColumns((row: PropertyRow) => row.property),
+  ...defineCoordinateColumns((row: SpreadsheetPropertyRow) => row.property),
 } satisfies PropertyColumns;

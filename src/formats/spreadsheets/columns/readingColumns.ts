@@ -9,7 +9,7 @@ import {REQUIRED_TEXT} from '../cells/textCells';
 import {defineColumn, type CellFormat, type Column} from './Column';
 import {defineCoordinateColumns} from './coordinateColumns';
 
-export interface ReadingRow {
+export interface SpreadsheetReadingRow {
   reading: OvitrapReading;
   ovitrap: Ovitrap;
 }
@@ -47,7 +47,7 @@ export const CONTA_OVOS_COLUMNS = {
     width: 18,
     synonyms: ['Ovitrampa', 'Ovitrap ID', 'Ovitrap'],
   }),
-  ...defineCoordinateColumns((row: ReadingRow) => row.ovitrap),
+  ...defineCoordinateColumns((row: SpreadsheetReadingRow) => row.ovitrap),
   installedOn: defineColumn(
     getContaOvosHeaders('Data da instalação'),
     allowBlank(DATE),
@@ -72,6 +72,7 @@ export const CONTA_OVOS_COLUMNS = {
     row => STATUS_NOTES[row.reading.status],
     {width: 34, synonyms: ['Observações', 'Obs.', 'Observation', 'Note', 'Notes']},
   ),
-} satisfies Record<string, Column<ReadingRow>>;
+} satisfies Record<string, Column<SpreadsheetReadingRow>>;
 
-export const READING_COLUMNS: ReadonlyArray<Column<ReadingRow>> = Object.values(CONTA_OVOS_COLUMNS);
+export const READING_COLUMNS: ReadonlyArray<Column<SpreadsheetReadingRow>> =
+  Object.values(CONTA_OVOS_COLUMNS);

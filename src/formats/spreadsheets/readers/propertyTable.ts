@@ -5,15 +5,15 @@ import {createPropertyIdDeriver} from '../../../domain/merge/naturalKeys';
 import {createEmptyRecordSet, type Property} from '../../../domain/records';
 import {isBlankText} from '../cells/emptyCells';
 import type {Column} from '../columns/Column';
-import {PROPERTY_COLUMNS, type PropertyRow} from '../columns/propertyColumns';
+import {PROPERTY_COLUMNS, type SpreadsheetPropertyRow} from '../columns/propertyColumns';
 import {MissingBlockError} from '../MissingBlockError';
 import type {ReadOptions, RowCollector, TableFormat} from '../table/TableFormat';
 import {readCoordinates, readTypedAddress} from './readAddress';
 import {assertSameValues, type NumberedRow} from './rowConflicts';
 
-interface ListRow extends NumberedRow<PropertyRow> {
+interface ListRow extends NumberedRow<SpreadsheetPropertyRow> {
   /** The optional columns whose cell is not blank. */
-  statedColumns: Array<Column<PropertyRow>>;
+  statedColumns: Array<Column<SpreadsheetPropertyRow>>;
 }
 
 const {

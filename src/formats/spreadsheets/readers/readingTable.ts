@@ -11,7 +11,7 @@ import {createRowMessage} from '../cells/cellErrors';
 import {
   CONTA_OVOS_COLUMNS as COLUMNS,
   READING_COLUMNS,
-  type ReadingRow,
+  type SpreadsheetReadingRow,
 } from '../columns/readingColumns';
 import type {RowCollector, TableFormat} from '../table/TableFormat';
 import {RowError, type TableRow} from '../table/TableRow';
@@ -60,8 +60,8 @@ function readReading(row: TableRow, ovitrapId: string): OvitrapReading {
 
 function createReadingCollector(): RowCollector {
   const getOvitrapId = memoize(deriveOvitrapId);
-  const rowsByReadingId = new Map<string, NumberedRow<ReadingRow>>();
-  const latestRowsByOvitrapId = new Map<string, ReadingRow>();
+  const rowsByReadingId = new Map<string, NumberedRow<SpreadsheetReadingRow>>();
+  const latestRowsByOvitrapId = new Map<string, SpreadsheetReadingRow>();
   return {
     addRow(row) {
       const ovitrap = readOvitrap(row, getOvitrapId);
