@@ -87,6 +87,32 @@ describe('lab results of derived visits', () => {
     ['leaves entered results as they are', [false, false], [false, false]],
   ])('%s', async (_title, localResults, expectedResults) => {
     const {records} = buildVisitWithParents({samples: buildSamples(...localResults)});
+    const database = await openTestDatabase(records);
+
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(true, false)}));
+
+    const samples = await readSamples(database);
+    expect(samples.map(sample => sample.isPositive)).toEqual(expectedResults);
+  });
+
+  it('applies no result of other tubes', async () => {
+    const {records} = buildVisitWithParents({samples: [buildSample({tubeStart: 9})]});
+    const database = await openTestDatabase(records);
+
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(true)}));
+
+    expect(await readSamples(database)).toMatchObject([{tubeStart: 9, isPositive: null}]);
+  });
+
+  it("moves a result entered on a derived visit to the agent's own sample", async () => {
+    const database = await openTestDatabase();
+    await importSources(database, buildDerivedVisitSource({samples: buildSamples(null, null)}));
+    await database
+      .updateTable('samples')
+      .set({isPositive: 1, resultUpdatedAt: TEST_NOW})
+      .where('tubeStart', '=', 2)
+      .execute();
+    const {visit, records} = buildVisitWithParents({samples: buildSamples(null, null)});
 
     await importSources(database, buildSource(records));
 
