@@ -1,8 +1,8 @@
 import type {RawBuilder} from 'kysely';
 import type {LocalDate, Timestamp} from '../../domain/dates';
 import type {Address, Sample} from '../../domain/records';
+import {splitSearchWords} from '../../domain/splitSearchWords';
 import {getResultUpdatedAt, type LabResult} from '../../domain/visits/labResults';
-import {normalizeText} from '../../shared/utils/text';
 import {selectValues} from '../expressions';
 import {sql} from '../kysely';
 import type {PageRange} from '../PageRange';
@@ -66,7 +66,7 @@ export async function listSamples(
   {offset, limit}: PageRange,
 ): Promise<ListedSample[]> {
   const isAwaiting = status === 'AWAITING';
-  const searchWords = normalizeText(searchText).match(/[^ ,]+/g) ?? [];
+  const searchWords = splitSearchWords(searchText);
   // SQLite keeps the order of cross joins. Most samples are examined, so their list
   // starts from the newest work days and stops at the end of the page instead of sorting them all.
   const tables = isAwaiting

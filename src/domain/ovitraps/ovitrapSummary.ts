@@ -1,5 +1,5 @@
-import {normalizeText} from '../../shared/utils/text';
 import type {Address, Ovitrap, OvitrapReading} from '../records';
+import {splitSearchWords} from '../splitSearchWords';
 
 export type ReadingResult = Pick<OvitrapReading, 'collectedOn' | 'eggCount' | 'status'>;
 
@@ -36,6 +36,6 @@ export function searchOvitraps(
   items: readonly OvitrapListItem[],
   searchText: string,
 ): OvitrapListItem[] {
-  const words = normalizeText(searchText).split(/[ ,]+/);
+  const words = splitSearchWords(searchText);
   return items.filter(item => words.every(word => item.searchText.includes(word)));
 }

@@ -1,4 +1,5 @@
-import {collapseWhitespace, normalizeText} from '../../shared/utils/text';
+import {collapseWhitespace} from '../../shared/utils/text';
+import {splitSearchWords} from '../splitSearchWords';
 import type {PropertyFormValues} from './propertySchema';
 
 const BLOCK_PATTERN = /(?:^| )(?:block|quarteir[aã]o|quart\.?) (\d[^ ,]*)/i;
@@ -27,7 +28,7 @@ function extractBlock(searchText: string): {block: string | null; remainder: str
 
 export function parseSearchTerms(searchText: string): SearchTerms {
   const {block, remainder} = extractBlock(searchText);
-  return {block, words: normalizeText(remainder).split(/[ ,]/).filter(Boolean)};
+  return {block, words: splitSearchWords(remainder)};
 }
 
 /** Returns the fields of the property form that `searchText` states. */

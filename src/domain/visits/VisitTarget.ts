@@ -2,7 +2,7 @@ import type {Visit} from '../records';
 
 export type NewVisitTarget = Pick<Visit, 'propertyId' | 'workDayId'>;
 
-/** What the press that started a visit did to its property. Undo reverts it with the visit. */
+/** The write that resolveProperty made when the visit started. undoVisit reverts it. */
 export type PropertyChange = 'REGISTERED' | 'REACTIVATED';
 
 /** What a visit form opens on: a saved visit, or the property and work day of a new one. */

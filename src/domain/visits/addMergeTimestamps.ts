@@ -4,8 +4,8 @@ import type {Visit} from '../records';
 import {getResultUpdatedAt} from './labResults';
 import type {VisitContent} from './visitSchema';
 
-/** Leaves out the lab results, which merge by their own timestamp. */
-function serializeFieldWork(visit: VisitContent): string {
+/** Lab results merge by `resultUpdatedAt`, so they do not affect `updatedAt`. */
+function serializeWithoutLabResults(visit: VisitContent): string {
   return JSON.stringify([
     visit.entryTime,
     visit.visitType,
@@ -40,7 +40,7 @@ export function addMergeTimestamps(
     .sort((left, right) => left.tubeStart - right.tubeStart);
   const isUnchanged =
     storedVisit?.deletedAt === null &&
-    serializeFieldWork(storedVisit) === serializeFieldWork({...content, samples});
+    serializeWithoutLabResults(storedVisit) === serializeWithoutLabResults({...content, samples});
   return {
     ...content,
     samples,
