@@ -40,6 +40,15 @@ describe('lab results', () => {
     expect(screen.getAllByRole('heading', {name: 'Monday, 8 March'})).toHaveLength(1);
   });
 
+  it('omits the name of the agent in Settings, whatever its case', async () => {
+    const seedData = buildVisitSeed({visits: [buildPastVisit({samples: [buildSample()]})]});
+    await renderApp({...seedData, settings: {agentName: 'ANA SOUZA'}});
+
+    await openHomeLink('Lab results');
+
+    expect(screen.getByRole('button', {name: /^Sample 1/})).not.toHaveTextContent(/Ana Souza/);
+  });
+
   it('does not show a sample with no result as negative', async () => {
     await renderLabResults();
 

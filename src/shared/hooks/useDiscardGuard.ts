@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useFeedback} from './useFeedback';
 
 interface DiscardGuard {
-  /** Asks the guard's question, for input that closes without navigation. */
+  /** Shows the discard confirmation, for input that closes without navigation. */
   confirmDiscard(): Promise<boolean>;
   /** Lets the screen close after a successful save. */
   disableGuard(): void;

@@ -20,7 +20,7 @@ interface FormDraftOptions<Values> {
 }
 
 interface FormDraft {
-  /** Deletes the draft and lets the screen close without a question. */
+  /** Deletes the draft and disables the discard guard. */
   closeDraft(): void;
 }
 

@@ -10,7 +10,7 @@ import {useFeedback} from './useFeedback';
 import {useLocationPermission} from './useLocationPermission';
 import {useServices} from './useServices';
 
-export interface LocationWatch {
+interface LocationWatch {
   /** Returns at once, with null coordinates when there is no fix. */
   readLocation(previousVisitSavedAt?: Timestamp): RecordLocation;
   /** Reads the position again. Asks for the permission, or offers the system settings, if needed. */

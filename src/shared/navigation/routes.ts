@@ -23,7 +23,7 @@ export type RouteParams = {
     | {workDayId: string}
     | {neighbourhood?: string; sourceWorkDayId?: string; next: WorkDayDestination};
   WorkDayDetail: {workDayId: string};
-  Properties: {filter?: 'TO_RECOVER'} | undefined;
+  Properties: undefined;
   PropertyDetail: {propertyId: string};
   /**
    * Edits the property with `propertyId`, or registers a new one that starts from `prefill`.

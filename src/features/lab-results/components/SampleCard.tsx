@@ -13,7 +13,7 @@ import {Touchable} from '../../../shared/components/ui/Touchable';
 import {useDatabaseMutation} from '../../../shared/hooks/useDatabaseMutation';
 import {useSettings} from '../../../shared/hooks/useSettings';
 import {useAppNavigation} from '../../../shared/navigation/useAppNavigation';
-import {joinDetails} from '../../../shared/utils/text';
+import {joinDetails, normalizeText} from '../../../shared/utils/text';
 import {colors, sizes, spacing} from '../../../theme';
 import {LabResultControl} from './LabResultControl';
 
@@ -38,7 +38,7 @@ export function SampleCard({sample, onResultChange}: SampleCardProps): ReactElem
   const address = formatStreetAddress(sample.address);
   const details = joinDetails([
     depositCategory && `${depositCategory} ${t(`terms.depositCategories.${depositCategory}`)}`,
-    agentName !== settings.agentName && agentName,
+    normalizeText(agentName) !== normalizeText(settings.agentName) && agentName,
   ]);
 
   function saveResult(result: LabResult): void {

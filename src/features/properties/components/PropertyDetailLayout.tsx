@@ -33,7 +33,7 @@ export const PropertyDetailLayout = memo(({detail}: PropertyDetailLayoutProps): 
         <IconButton
           icon="trash-outline"
           label={t('properties.removal.delete')}
-          onPress={canDelete ? actions.requestDeletion : actions.requestDeactivation}
+          onPress={canDelete ? actions.confirmDeletion : actions.confirmDeactivation}
         />
       )}
       <IconButton

@@ -18,7 +18,7 @@ export function PropertyLocationField({onCapture}: PropertyLocationFieldProps): 
   const current = useCurrentLocation();
   const summary = field.value ? {location: field.value} : current;
 
-  function captureLocation(): void {
+  function selectCurrentLocation(): void {
     field.onChange(null);
     onCapture();
   }
@@ -41,7 +41,7 @@ export function PropertyLocationField({onCapture}: PropertyLocationFieldProps): 
         label={t('location.capture')}
         icon="locate-outline"
         variant="secondary"
-        onPress={captureLocation}
+        onPress={selectCurrentLocation}
       />
     </>
   );

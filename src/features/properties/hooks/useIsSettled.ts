@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-/** Longer than the gap within a double tap, and far shorter than the walk to the next door. */
+/** Longer than the interval between the two presses of a double tap. */
 const SETTLE_DELAY_MS = 600;
 
 /** Whether `version` has kept one value, other than null, for SETTLE_DELAY_MS. */

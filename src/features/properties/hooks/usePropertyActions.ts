@@ -9,8 +9,8 @@ import {getNewVisitRoute} from '../utils/getNewVisitRoute';
 
 interface PropertyActions {
   startVisit(): void;
-  requestDeletion(): void;
-  requestDeactivation(): void;
+  confirmDeletion(): void;
+  confirmDeactivation(): void;
   reactivateProperty(): void;
 }
 
@@ -34,7 +34,7 @@ export function usePropertyActions({property, currentWorkDay}: PropertyDetail): 
       }),
   });
 
-  async function requestDeletion(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-outline',
       tone: 'danger',
@@ -47,7 +47,7 @@ export function usePropertyActions({property, currentWorkDay}: PropertyDetail): 
     }
   }
 
-  async function requestDeactivation(): Promise<void> {
+  async function confirmDeactivation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'eye-off-outline',
       tone: 'warning',
@@ -62,8 +62,8 @@ export function usePropertyActions({property, currentWorkDay}: PropertyDetail): 
 
   return {
     startVisit: () => navigation.navigate(...getNewVisitRoute(property, currentWorkDay)),
-    requestDeletion,
-    requestDeactivation,
+    confirmDeletion,
+    confirmDeactivation,
     reactivateProperty: () => activationAction.runAction({propertyId: property.id, isActive: true}),
   };
 }

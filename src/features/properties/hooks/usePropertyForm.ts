@@ -44,7 +44,7 @@ export function usePropertyForm(data: PropertyFormData): PropertyFormController 
     readLocation,
   });
 
-  /** A capture that has no fix yet leaves the earlier coordinates in place. */
+  /** A null `location` field selects the current fix or, with no fix, `initialValues.location`. */
   function readLocation(): RecordLocation {
     const fix = locationWatch.readLocation(previousVisitSavedAt);
     const capturedLocation = fix.latitude === null ? (initialValues.location ?? fix) : fix;
@@ -90,7 +90,7 @@ export function usePropertyForm(data: PropertyFormData): PropertyFormController 
   );
 
   function openDuplicate(propertyId: string): void {
-    // The other property replaces a new one, whereas unsaved edits still get the usual question.
+    // A new property's draft is discarded. Edits to `storedProperty` still need a confirmation.
     if (!storedProperty) {
       closeDraft();
     }

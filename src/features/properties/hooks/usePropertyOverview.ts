@@ -24,12 +24,10 @@ export interface OverviewControls {
   leaveRecovery(): void;
 }
 
-export function usePropertyOverview(
-  initialFilter: PropertyFilter,
-): OverviewControls & {query: QueryState<PropertyOverview>} {
+export function usePropertyOverview(): OverviewControls & {query: QueryState<PropertyOverview>} {
   const today = useToday();
-  const [filter, setFilter] = useState(initialFilter);
-  const [mode, setMode] = useState(SUGGESTION_MODES[initialFilter]);
+  const [filter, setFilter] = useState<PropertyFilter>('ALL');
+  const [mode, setMode] = useState<SuggestionMode>();
   const query = useDatabaseQuery(['propertyOverview', today, mode], database =>
     loadPropertyOverview(database, today, mode),
   );

@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryScreen} from '../../../shared/components/layout/QueryScreen';
-import type {RouteProps} from '../../../shared/navigation/routes';
 import {NoPropertiesLayout} from '../components/NoPropertiesLayout';
 import {PropertyListLayout} from '../components/PropertyListLayout';
 import {usePropertyOverview} from '../hooks/usePropertyOverview';
 
-export function PropertiesScreen({route}: RouteProps<'Properties'>): ReactElement {
+export function PropertiesScreen(): ReactElement {
   const {t} = useTranslation();
-  const {query, ...controls} = usePropertyOverview(route.params?.filter ?? 'ALL');
+  const {query, ...controls} = usePropertyOverview();
   return (
     <QueryScreen title={t('properties.list.title')} query={query}>
       {overview =>

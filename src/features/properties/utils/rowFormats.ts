@@ -3,7 +3,7 @@ import type {Language} from '../../../domain/codes';
 import type {LocalDate} from '../../../domain/dates';
 import type {VisitSummary} from '../../../domain/properties/propertyList';
 import type {RecordLocation} from '../../../domain/records';
-import {formatLocalizedDate} from '../../../i18n/dateFormats';
+import {formatCompactDate, formatLocalizedDate} from '../../../i18n/dateFormats';
 import {formatCoordinates} from '../../../i18n/numberFormats';
 import {joinDetails} from '../../../shared/utils/text';
 
@@ -13,15 +13,7 @@ export function formatVisitTime(
   today: LocalDate,
   language: Language,
 ): string {
-  if (date === today) {
-    return entryTime;
-  }
-  const [currentYear] = today.split('-');
-  return formatLocalizedDate(
-    date,
-    date.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear',
-    language,
-  );
+  return date === today ? entryTime : formatCompactDate(date, today, language);
 }
 
 export function formatVisitSummary(t: TFunction, visit: VisitSummary, language: Language): string {
@@ -35,7 +27,7 @@ export function formatVisitSummary(t: TFunction, visit: VisitSummary, language: 
 export function formatLocation(t: TFunction, location: RecordLocation, language: Language): string {
   const {latitude, longitude, gpsAccuracyM, isLowAccuracy} = location;
   if (latitude === null || longitude === null) {
-    return t('location.statuses.LOCATED');
+    return t('location.noCoordinates');
   }
   return joinDetails([
     formatCoordinates({latitude, longitude}, language),

@@ -23,7 +23,8 @@ interface VisitFieldsProps {
   snapshot: VisitFormSnapshot;
 }
 
-function VisitSections({form, snapshot}: VisitFieldsProps): ReactElement {
+/** Memoised, so that the form's busy and unsaved states do not render the fields. */
+export const VisitFields = memo(({form, snapshot}: VisitFieldsProps): ReactElement => {
   const {t} = useTranslation();
   const {lastInspection, otherSamples, isNewVisitToday} = snapshot;
   const pendingStatus = useWatch({control: form.control, name: 'pendingStatus'});
@@ -75,10 +76,7 @@ function VisitSections({form, snapshot}: VisitFieldsProps): ReactElement {
       </FormScrollView>
     </FormProvider>
   );
-}
-
-/** Memoised, so that the form's busy and unsaved states do not render the fields. */
-export const VisitFields = memo(VisitSections);
+});
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm},

@@ -58,7 +58,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
   });
   const {showSavedVisitToast} = useSavedVisitToast();
 
-  // The form can still be pressed while it slides out.
+  // Save still receives presses during the screen's exit transition.
   const isSavedRef = useRef(false);
 
   function closeForm(visit: Visit): void {
@@ -71,7 +71,7 @@ export function useVisitForm(snapshot: VisitFormSnapshot): VisitFormController {
     }
     if (snapshot.isNewVisitToday) {
       locationWatch.warnIfUnlocated(visit);
-      navigation.popTo('Properties', undefined, {merge: true});
+      navigation.popTo('Properties');
     } else {
       navigation.goBack();
     }

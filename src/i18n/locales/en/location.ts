@@ -2,6 +2,7 @@ export const location = {
   savedWithoutCoordinates: 'Location off – record saved without coordinates.',
   capture: 'Capture location',
   coordinates: 'Coordinates',
+  noCoordinates: 'No coordinates',
   accuracy: 'Accuracy {{metres}} m',
   lowAccuracy: 'Low accuracy: {{metres}} m',
   shortAccuracy: '{{metres}} m',
@@ -9,7 +10,6 @@ export const location = {
   shortOff: 'No GPS',
   statuses: {
     SEARCHING: 'Searching for GPS…',
-    LOCATED: 'No coordinates',
     TIMED_OUT: 'No GPS signal yet',
     PERMISSION_DENIED: 'Location access is off',
     UNAVAILABLE: 'The phone’s location is off',

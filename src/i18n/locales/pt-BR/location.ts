@@ -4,6 +4,7 @@ export const location: Translations['location'] = {
   savedWithoutCoordinates: 'Localização desligada – registro salvo sem coordenadas.',
   capture: 'Capturar localização',
   coordinates: 'Coordenadas',
+  noCoordinates: 'Sem coordenadas',
   accuracy: 'Precisão de {{metres}} m',
   lowAccuracy: 'Precisão baixa: {{metres}} m',
   shortAccuracy: '{{metres}} m',
@@ -11,7 +12,6 @@ export const location: Translations['location'] = {
   shortOff: 'Sem GPS',
   statuses: {
     SEARCHING: 'Buscando sinal de GPS…',
-    LOCATED: 'Sem coordenadas',
     TIMED_OUT: 'Ainda sem sinal de GPS',
     PERMISSION_DENIED: 'Sem permissão de localização',
     UNAVAILABLE: 'A localização do aparelho está desligada',

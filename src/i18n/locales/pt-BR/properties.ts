@@ -13,7 +13,7 @@ export const properties: Translations['properties'] = {
     blockProgress: '{{visitedCount}} de {{propertyCount}}',
     blockProgressLabel: 'Quarteirão {{block}}: {{visitedCount}} de {{propertyCount}} visitados',
     accuracy: '±{{metres}} m',
-    lowAccuracy: 'baixa precisão',
+    lowAccuracy: 'precisão baixa',
     due: 'Visita vencida',
     filters: {
       ALL: 'Todos',

@@ -18,7 +18,9 @@ export function getLocationAppearance(
   status: LocationStatus,
 ): LocationAppearance {
   if (location.latitude === null) {
-    const label = t(`location.statuses.${status}`);
+    const label = t(
+      status === 'LOCATED' ? 'location.noCoordinates' : `location.statuses.${status}`,
+    );
     return status === 'SEARCHING' || status === 'LOCATED'
       ? {icon: 'locate-outline', tone: 'neutral', label, shortLabel: t('location.shortSearching')}
       : {icon: 'warning', tone: 'warning', label, shortLabel: t('location.shortOff')};

@@ -9,23 +9,11 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   color?: string;
-  isDisabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color,
-  isDisabled,
-}: IconButtonProps): ReactElement {
+export function IconButton({icon, label, onPress, color}: IconButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={sizes.largeIcon} color={color} />
     </Touchable>
   );
