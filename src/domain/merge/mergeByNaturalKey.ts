@@ -1,5 +1,5 @@
 import {getRequired} from '../../shared/utils/collections';
-import {memoize} from '../../shared/utils/memoize';
+import {memoizeByKey} from '../../shared/utils/memoizeByKey';
 import {normalizeText} from '../../shared/utils/text';
 import {getAddressKey} from '../addresses';
 import {deriveReadingId} from '../ovitraps/readingId';
@@ -91,8 +91,8 @@ async function mergeVisits(
   visits: readonly Visit[],
 ): Promise<Map<string, KeyMatch>> {
   const {merged} = context;
-  const getDayKey = memoize(id => getVisitDayKey(getRequired(merged.workDays, id)));
-  const getPropertyKey = memoize(id => getAddressKey(getRequired(merged.properties, id)));
+  const getDayKey = memoizeByKey(id => getVisitDayKey(getRequired(merged.workDays, id)));
+  const getPropertyKey = memoizeByKey(id => getAddressKey(getRequired(merged.properties, id)));
   const matches = await matchByNaturalKey(
     context,
     visits,

@@ -15,7 +15,7 @@ import {
   hasLarvicideApplied,
   isVisitPending,
 } from '../../../domain/visits/visitMeasures';
-import {memoize} from '../../../shared/utils/memoize';
+import {memoizeByKey} from '../../../shared/utils/memoizeByKey';
 import {PENDING_STATUS_CODES, VISIT_TYPE_CODES} from '../../formCodes';
 import {ACTIVITY, PENDING_STATUS, VISIT_TYPE} from '../cells/codeCells';
 import {CYCLE, DATE, TIME} from '../cells/dateCells';
@@ -45,7 +45,7 @@ const DEPOSIT_TOTAL = allowEmpty(createCountFormat(MAX_DEPOSIT_COUNT * DEPOSIT_C
 const TUBE_NUMBER = allowBlank(createIntegerFormat(0, MAX_TUBE_NUMBER));
 const WEEK_NUMBER = createIntegerFormat(1, 53);
 
-const getWeekNumber = memoize(date => getEpidemiologicalWeek(date).weekNumber);
+const getWeekNumber = memoizeByKey(date => getEpidemiologicalWeek(date).weekNumber);
 
 function findDepositCount(visit: Visit, category: DepositCategory): DepositCount | undefined {
   return visit.depositCounts.find(count => count.category === category);

@@ -6,7 +6,7 @@ import {
   resolveEggCount,
 } from '../../../domain/ovitraps/readingRules';
 import {createEmptyRecordSet, type Ovitrap, type OvitrapReading} from '../../../domain/records';
-import {memoize} from '../../../shared/utils/memoize';
+import {memoizeByKey} from '../../../shared/utils/memoizeByKey';
 import {createRowMessage} from '../cells/cellErrors';
 import {
   CONTA_OVOS_COLUMNS as COLUMNS,
@@ -59,7 +59,7 @@ function readReading(row: TableRow, ovitrapId: string): OvitrapReading {
 }
 
 function createReadingCollector(): RowCollector {
-  const getOvitrapId = memoize(deriveOvitrapId);
+  const getOvitrapId = memoizeByKey(deriveOvitrapId);
   const rowsByReadingId = new Map<string, NumberedRow<SpreadsheetReadingRow>>();
   const latestRowsByOvitrapId = new Map<string, SpreadsheetReadingRow>();
   return {

@@ -1,5 +1,5 @@
 import type {Message} from '../../../i18n/messages';
-import {memoize} from '../../../shared/utils/memoize';
+import {memoizeByKey} from '../../../shared/utils/memoizeByKey';
 import {detectDateOrder} from '../cells/dateCells';
 import {createFileError} from '../fileErrors';
 import {getColumnName, type TableHeader} from './findHeader';
@@ -12,7 +12,7 @@ interface DateOrderCheck {
 }
 
 export function createDateOrderCheck(header: TableHeader): DateOrderCheck {
-  const getDateOrder = memoize(detectDateOrder);
+  const getDateOrder = memoizeByKey(detectDateOrder);
   const columnStates = header.format.columns
     .filter(column => column.type === 'date')
     .map(column => ({column, isDayFirst: false, monthFirstCell: undefined as Message['values']}));

@@ -1,5 +1,5 @@
 /** Caches the results of `compute`, which must be a pure function. */
-export function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
+export function memoizeByKey<Value>(compute: (key: string) => Value): (key: string) => Value {
   const cache = new Map<string, Value>();
   return key => {
     let value = cache.get(key);
