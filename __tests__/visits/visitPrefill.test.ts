@@ -95,6 +95,15 @@ describe('prefilling a new visit', () => {
     expect(larvicideProducts).toEqual(['Bti', 'Espinosade']);
   });
 
+  it("ignores another agent's visits when it finds the previous visit", async () => {
+    const otherWorkDay = buildWorkDay({agentName: 'Bruno Lima'});
+    const visits = [buildNextHouseVisit({workDayId: otherWorkDay.id, createdAt: TEST_NOW - 1})];
+
+    const {previousVisitSavedAt} = await loadNewVisit({workDays: [otherWorkDay], visits});
+
+    expect(previousVisitSavedAt).toBe(0);
+  });
+
   it('ignores a save time in the future when it finds the previous visit', async () => {
     const visits = [
       buildNextHouseVisit({createdAt: TEST_NOW - 40_000}),

@@ -5,6 +5,7 @@ import {sql} from '../kysely';
 import {toSample} from '../records/visitRecords';
 import type {Database, VisitRow} from '../tables';
 import {NEWEST_VISIT_FIRST} from './propertyConditions';
+import {getSettings} from './settingsRepository';
 
 type DatedVisitRow = VisitRow & Pick<WorkDay, 'date' | 'cycle' | 'cycleYear' | 'activity'>;
 
@@ -44,18 +45,20 @@ export async function listOtherSamples(
 }
 
 /**
- * Returns when today's latest visit was first saved, or 0 when there is none. It ignores times
- * after `now`, which come from a clock change or from another phone.
+ * Returns when the agent in Settings first saved today's latest visit, or 0 when there is none.
+ * It ignores times after `now`, which come from a clock change.
  */
 export async function findPreviousVisitSavedAt(
   database: Database,
   now: Timestamp,
 ): Promise<Timestamp> {
+  const {agentName} = await getSettings(database);
   const {savedAt} = await database
     .selectFrom('workDays')
     .innerJoin('visits', 'visits.workDayId', 'workDays.id')
     .select(({fn}) => fn.max<Timestamp | null>('createdAt').as('savedAt'))
     .where('date', '=', toLocalDate(now))
+    .where('agentKey', '=', normalizeText(agentName))
     .where('visits.deletedAt', 'is', null)
     .where('createdAt', '<=', now)
     .executeTakeFirstOrThrow();
